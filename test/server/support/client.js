@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+
+export const newAddress = () => `${randomUUID()}@shop.test`;
+
+/** Calls the API over HTTP. A string or Buffer body is sent as it is. Replies are `{status, headers, body}`. */
+export function createClient(url, token) {
+  async function call(method, path, body, headers) {
+    const response = await fetch(url + path, {
+      method,
+      body: typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
+      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }), ...headers },
+    });
+    const isJson = response.headers.get('content-type')?.startsWith('application/json');
+    const content = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
+    return { status: response.status, headers: response.headers, body: content };
+  }
+
+  async function succeed(...request) {
+    const { status, body } = await call(...request);
+    assert.equal(status, 200, body.message);
+    return body;
+  }
+
+  const pull = (since = 0) => succeed('GET', `/sync/pull?since=${since}`);
+
+  return {
+    call,
+    pull,
+    requestCode: (email, headers) => call('POST', '/auth/otp/request', { email }, headers),
+    verify: (email, code, deviceId) => call('POST', '/auth/otp/verify', { email, code, deviceId }),
+    push: async (changes) => (await succeed('POST', '/sync/push', { changes })).results,
+    upload: (itemId, bytes) => call('PUT', `/media/${itemId}`, bytes, { 'content-type': 'image/jpeg' }),
+    async pullAll() {
+      const pages = [await pull()];
+      while (pages.at(-1).hasMore) pages.push(await pull(pages.at(-1).lastPulledAt));
+      return pages.flatMap(({ changes }) => changes);
+    },
+  };
+}
+
+/** A signed-in client, with the session's fields. */
+export async function signIn({ url, codeFor }, { email = newAddress(), deviceId = 'phone-a' } = {}) {
+  const visitor = createClient(url);
+  assert.equal((await visitor.requestCode(email)).status, 202);
+  const { status, body } = await visitor.verify(email, await codeFor(email), deviceId);
+  assert.equal(status, 200, body.message);
+  return { email, ...body, ...createClient(url, body.token) };
+}
+
+export function assertRefused({ status, body }, expectedStatus, error) {
+  assert.deepEqual({ status, error: body.error }, { status: expectedStatus, error });
+  assert.deepEqual(Object.keys(body), ['error', 'message']);
+  assert.match(body.message, /\w/);
+}
