@@ -1,3 +1,5 @@
+// Compiles the record schemas, which speeds up a push. It must load before any schema is built.
+import 'zod/compile';
 import { createApi } from './createApi.js';
 import { openPostgresStore } from './postgres/openPostgresStore.js';
 import { serve } from './serve.js';

@@ -28,7 +28,8 @@ CREATE TABLE records (
   body text NOT NULL,
   PRIMARY KEY (owner_id, type, id)
 );
-CREATE UNIQUE INDEX records_by_stamp ON records (owner_id, stamp);
+-- Every stamp is above 0. The condition keeps the planner from using this index to find a record by its id.
+CREATE UNIQUE INDEX records_by_stamp ON records (owner_id, stamp) WHERE stamp > 0;
 
 CREATE TABLE photos (
   owner_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,

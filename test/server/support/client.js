@@ -1,19 +1,28 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import http from 'node:http';
 
 export const newAddress = () => `${randomUUID()}@shop.test`;
 
 /** Calls the API over HTTP. A string or Buffer body is sent as it is. Replies are `{status, headers, body}`. */
 export function createClient(url, token) {
-  async function call(method, path, body, headers) {
-    const response = await fetch(url + path, {
-      method,
-      body: typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body),
-      headers: { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }), ...headers },
+  async function call(method, path, body = '', headers) {
+    const sent = Buffer.from(typeof body === 'string' || Buffer.isBuffer(body) ? body : JSON.stringify(body));
+    const usual = { 'content-type': 'application/json', 'content-length': sent.length };
+    if (token) usual.authorization = `Bearer ${token}`;
+    const response = await new Promise((resolve, reject) => {
+      http
+        .request(url + path, { method, headers: { ...usual, ...headers } }, resolve)
+        .on('error', reject)
+        .end(sent);
     });
-    const isJson = response.headers.get('content-type')?.startsWith('application/json');
-    const content = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
-    return { status: response.status, headers: response.headers, body: content };
+    const received = Buffer.concat(await response.toArray());
+    const isJson = response.headers['content-type']?.startsWith('application/json');
+    return {
+      status: response.statusCode,
+      headers: new Headers(response.headers),
+      body: isJson ? JSON.parse(received) : received,
+    };
   }
 
   async function succeed(...request) {
