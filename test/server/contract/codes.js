@@ -4,6 +4,8 @@ import { assertRefused, newAddress, signIn } from '../support/client.js';
 import { times } from '../support/samples.js';
 
 const EMAIL = 'asha@shop.test';
+// Calls barely overlap until the connections are open, so a race is run several times.
+const RACES = 8;
 
 const otherThan = (code) => (code === '000000' ? '000001' : '000000');
 const sortedStatuses = async (calls) => (await Promise.all(calls)).map(({ status }) => status).sort();
@@ -33,8 +35,10 @@ export function codesContract(start) {
 
   it('accepts a code once, even from parallel calls', async (t) => {
     const server = await start(t);
-    const code = await askForCode(server);
-    assert.deepEqual(await sortedStatuses(times(4, () => server.visitor.verify(EMAIL, code))), [200, 400, 400, 400]);
+    for (const email of times(RACES, newAddress)) {
+      const code = await askForCode(server, email);
+      assert.deepEqual(await sortedStatuses(times(4, () => server.visitor.verify(email, code))), [200, 400, 400, 400]);
+    }
   });
 
   it('accepts a code only for its own address', async (t) => {
@@ -53,10 +57,12 @@ export function codesContract(start) {
 
   it('allows five guesses, however many arrive at once', async (t) => {
     const server = await start(t);
-    const code = await askForCode(server);
-    const statuses = await sortedStatuses(times(20, () => server.visitor.verify(EMAIL, otherThan(code))));
-    assert.deepEqual(statuses, [...times(5, () => 400), ...times(15, () => 429)]);
-    assertRefused(await server.visitor.verify(EMAIL, code), 429, 'too_many_attempts');
+    for (const email of times(RACES, newAddress)) {
+      const code = await askForCode(server, email);
+      const statuses = await sortedStatuses(times(20, () => server.visitor.verify(email, otherThan(code))));
+      assert.deepEqual(statuses, [...times(5, () => 400), ...times(15, () => 429)]);
+      assertRefused(await server.visitor.verify(email, code), 429, 'too_many_attempts');
+    }
   });
 
   it('accepts the right code at the fifth attempt', async (t) => {
