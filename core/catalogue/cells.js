@@ -7,12 +7,13 @@ import { normaliseNumber } from '../typedNumber.js';
 
 const FORMAT_LITERALS = /"[^"]*"|\\.|\[[^\]]*\]/g;
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|SPILL!|ERROR!|#{3,})$/;
+const INVISIBLE = /^[\s\u200b-\u200f]*$/;
 const PLACEHOLDER = /^([-–—]+|n\/a|n\.?a\.?|nil|null|none|nan|\\N)$/i;
 
 function kindOfFormat(format) {
   const pattern = format.replace(FORMAT_LITERALS, '');
   if (pattern.includes('%')) return 'percent';
-  if (SSF.is_date(format)) return 'date';
+  if (SSF.is_date(format) && !/[#0]/.test(pattern)) return 'date';
   return /^(0[0 -]*0|0\.000+)$/.test(pattern) ? 'padded' : null;
 }
 
@@ -21,7 +22,7 @@ export function cellConverter(date1904) {
   const kinds = new Map();
   return (cell) => {
     if (cell.t === 'e') return utils.format_cell(cell) || '#ERROR!';
-    if (cell.v == null) return undefined;
+    if (cell.v == null || (cell.t === 's' && INVISIBLE.test(cell.v))) return undefined;
     if (cell.t !== 'n') return cleanText(String(cell.v)) ?? undefined;
     if (!Number.isFinite(cell.v)) return '#NUM!';
     const format = String(cell.z ?? 'General');

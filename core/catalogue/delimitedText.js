@@ -2,8 +2,7 @@ import { read } from 'xlsx';
 import { RuleError } from '../RuleError.js';
 
 const SAMPLE_LENGTH = 64 * 1024;
-const DECLARED_SEPARATOR = /^"?sep=(.)"?\n/i;
-const QUOTED_FIELD = /(^|[,;\t|])"[^"]*(?:""[^"]*)*"/gm;
+const DECLARED_SEPARATOR = /^"?sep=([,;\t|])"?\n/i;
 const KEPT_AS_TEXT = /^="([^"]*)"$/;
 // In order of preference. A comma between digits may be part of a number, so it is no evidence.
 const SEPARATOR_SIGNS = [
@@ -13,7 +12,13 @@ const SEPARATOR_SIGNS = [
   ['|', /\|/],
 ];
 
-function likeliestSeparator(lines) {
+const quotedFields = (separators) =>
+  new RegExp(`(^|[${separators}]) *("[^"]*(?:""[^"]*)*")(?: +(?=[${separators}]|$))?`, 'gm');
+
+const linesWithoutQuoted = (text, separators) => text.replace(quotedFields(separators), '$1_').split('\n');
+
+function likeliestSeparator(text) {
+  const lines = linesWithoutQuoted(text.slice(0, SAMPLE_LENGTH), SEPARATOR_SIGNS.map(([mark]) => mark).join(''));
   const counts = SEPARATOR_SIGNS.map(([, sign]) => lines.filter((line) => sign.test(line)).length);
   const most = Math.max(...counts);
   return most === 0 ? ',' : SEPARATOR_SIGNS[counts.indexOf(most)][0];
@@ -31,18 +36,19 @@ function refuseOpenQuotes(rows, text) {
   );
 }
 
-/** A SheetJS workbook of text cells. Its sheet also has `!fieldCounts`: how many fields each of the first lines has. */
+/** A SheetJS workbook of text cells. Its sheet also has `!fieldCounts`: how many fields each row has. */
 export function readDelimitedText(fileText, options) {
   const unixText = fileText.replace(/\r*\n|\r/g, '\n');
-  const text = unixText.replace(DECLARED_SEPARATOR, '');
-  const lines = text.slice(0, SAMPLE_LENGTH).replace(QUOTED_FIELD, '$1_').split('\n');
-  const separator = DECLARED_SEPARATOR.exec(unixText)?.[1] ?? likeliestSeparator(lines);
+  const body = unixText.replace(DECLARED_SEPARATOR, '');
+  const separator = DECLARED_SEPARATOR.exec(unixText)?.[1] ?? likeliestSeparator(body);
+  // SheetJS sees a quoted field only where no space stands around it.
+  const text = body.replace(quotedFields(separator), '$1$2');
 
   // Left to itself, SheetJS counts decimal commas as separators, and takes a file that starts "TABL" for another format.
   const workbook = read(`sep=${separator}\n${text}`, { ...options, type: 'string' });
   const sheet = workbook.Sheets[workbook.SheetNames[0]];
   refuseOpenQuotes(sheet['!data'], text);
   sheet['!data'].forEach((cells) => cells.forEach((cell) => (cell.v = cell.v.replace(KEPT_AS_TEXT, '$1'))));
-  sheet['!fieldCounts'] = lines.map((line) => line.split(separator).length);
+  sheet['!fieldCounts'] = linesWithoutQuoted(text, separator).map((line) => line.split(separator).length);
   return workbook;
 }

@@ -7,7 +7,9 @@ const labelsOf = ({ cells }) => Array.from(cells, cellText);
 
 function countKnownFields({ cells }, readHeader) {
   const matches = cells.filter(holdsWords).map(readHeader).filter(Boolean);
-  return matches.some(({ loose }) => !loose) ? new Set(matches.map(({ field }) => field)).size : 0;
+  const count = matches.some(({ loose }) => !loose) ? new Set(matches.map(({ field }) => field)).size : 0;
+  // "Visit charge, Service, 200" is an item.
+  return cells.some(holdsNumber) ? count - 1 : count;
 }
 
 /** In a header of several rows, "Particulars" may stand higher than "Quantity" and "Rate". */

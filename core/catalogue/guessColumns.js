@@ -15,6 +15,8 @@ const MONEY_FIELDS = ['sellPrice', 'mrp', 'costPrice'];
 const RISKY_WITH_A_RIVAL = [...MONEY_FIELDS, 'name', 'code', 'stock'];
 const VALUES_JUDGED = 200;
 const SAMPLES_SHOWN = 3;
+const PLAIN_PRICE = /^(retail )?(price|rate)( ?\(.*\))?$/i;
+const REDUCED_PRICE = /^(discount|offer|our|final|sale|sell|net)/i;
 const LINE_TOTAL = /\b(value|amount|total)\b/i;
 
 const mostly = (values, holds) => values.filter(holds).length * 2 > values.length;
@@ -24,6 +26,13 @@ const countsUp = (values) =>
   mostly(values.slice(1), (cell, index) => cellDecimal(cell) - cellDecimal(values[index]) === 1);
 const columnFor = (columns, field) => columns.find((column) => column.field === field);
 const assign = (column, field, unsure) => column && Object.assign(column, { field, unsure });
+
+const valueSigns = (readUnit) => ({
+  code: isBarcode,
+  unit: (cell) => readUnit(cellText(cell)) !== null,
+  smallUnit: (cell) => ['g', 'ml'].includes(readUnit(cellText(cell))),
+  packSize: (cell) => readPackSize(cellText(cell), { readUnit }) !== null,
+});
 
 function describeColumns(sheet, { headerRow, labels }, readHeader) {
   const valuesByColumn = labels.map(() => []);
@@ -57,8 +66,8 @@ function assignByHeader(columns) {
 /** A plain "Price" that is never below the "Discounted price" beside it is the list price. */
 function assignListPrice(columns, rows) {
   const selling = columnFor(columns, 'sellPrice');
-  const other = columns.find(({ field, match }) => !field && match?.field === 'sellPrice' && !match.loose);
-  if (!other || columnFor(columns, 'mrp')) return;
+  const other = columns.find(({ field, header }) => !field && PLAIN_PRICE.test(header));
+  if (!other || !REDUCED_PRICE.test(selling?.header ?? '') || columnFor(columns, 'mrp')) return;
   const gaps = rows
     .slice(0, VALUES_JUDGED)
     .map(({ cells }) => [other, selling].map(({ index }) => cellDecimal(cells[index])))
@@ -67,19 +76,25 @@ function assignListPrice(columns, rows) {
   if (gaps.some((gap) => gap > 0) && gaps.every((gap) => gap >= 0)) assign(other, 'mrp', true);
 }
 
-function assignMeasures(columns, isPackSize) {
+function fieldOfQuantity({ values }, columns, signs) {
+  // Beside a line total, "25 kg" is how much the shop holds.
+  if (columns.some(({ header, field }) => !field && LINE_TOTAL.test(header))) return 'stock';
+  if (mostly(values, signs.packSize)) return 'packSize';
+  // Few shops price by the gram, so "250" beside "gm" is a 250 g piece.
+  return mostly(columnFor(columns, 'unit')?.values ?? [], signs.smallUnit) ? 'weight' : 'stock';
+}
+
+function assignMeasures(columns, signs) {
   const has = (...fields) => fields.some((field) => columnFor(columns, field));
   const size = columnFor(columns, 'size');
-  if (size?.values.some(isPackSize) && !has('packSize', 'weight', 'packQty')) assign(size, 'packSize', false);
+  if (size?.values.some(signs.packSize) && !has('packSize', 'weight', 'packQty')) assign(size, 'packSize', false);
 
   const pack = columnFor(columns, 'packSize');
   if (pack && pack !== size && mostly(pack.values, holdsNumber) && !has('packQty')) assign(pack, 'packQty', true);
 
   const quantity = columns.find((column) => column.match?.field === 'quantity' && isFilled(column));
   if (quantity) {
-    // Beside a line total, "25 kg" is how much the shop holds.
-    const isStockReport = columns.some(({ header, field }) => !field && LINE_TOTAL.test(header));
-    const field = mostly(quantity.values, isPackSize) && !isStockReport ? 'packSize' : 'stock';
+    const field = fieldOfQuantity(quantity, columns, signs);
     assign(quantity, has(field) ? null : field, true);
   }
   for (const column of columns) if (isVariantOption(column.header) && isFilled(column)) assign(column, 'size', false);
@@ -122,20 +137,19 @@ function assignMissingPrice(columns, unknown) {
  */
 export function guessColumns(sheet, { vocabulary } = {}) {
   const readHeader = headerReader(vocabulary);
-  const readUnit = unitReader(vocabulary);
-  const isPackSize = (cell) => readPackSize(cellText(cell), { readUnit }) !== null;
+  const signs = valueSigns(unitReader(vocabulary));
   const header = findHeader(sheet.rows, readHeader);
   const columns = describeColumns(sheet, header, readHeader);
   const unknown = (fits) => columns.filter(({ field, match, values }) => !field && !match && fits(values));
 
   assignByHeader(columns);
   assignListPrice(columns, sheet.rows);
-  assignMeasures(columns, isPackSize);
+  assignMeasures(columns, signs);
   assignDiscount(columns);
   if (!columns.some(({ field }) => field)) {
-    const signs = { code: isBarcode, unit: (cell) => readUnit(cellText(cell)), packSize: isPackSize };
-    for (const [field, sign] of Object.entries(signs))
-      assign(unknown((values) => mostly(values, sign))[0], field, true);
+    for (const field of ['code', 'unit', 'packSize']) {
+      assign(unknown((values) => mostly(values, signs[field]))[0], field, true);
+    }
   }
   assignMissingName(columns, unknown);
   assignMissingPrice(columns, unknown);

@@ -11,7 +11,8 @@ export const HEADER_WORDS = {
   code: `code, barcode, barcode no, barcode number, variant barcode, ean, ean code, ean 13, upc, gtin,
     gtin upc ean or isbn, isbn, item code, product code, sku, sku code, variant sku, part no, part number, article no,
     article code, plu, कोड, बारकोड, आइटम कोड`,
-  sellPrice: `discounted price, discounted selling price, offer price, our price, final price, selling price, sale price,
+  sellPrice: `new price, new rate, revised price, revised rate,
+    discounted price, discounted selling price, offer price, our price, final price, selling price, sale price,
     sales price, sell price, selling rate, sale rate, sales rate, s rate, s price, sp, net price, net rate, price, rate,
     prices, rates, unit price, price per unit, rate per unit, item price, product price, variant price, default price,
     retail price, retail rate, retail, बिक्री मूल्य, विक्रय मूल्य, बिक्री भाव, बिक्री रेट, कीमत, क़ीमत, मूल्य, दाम, भाव, रेट, दर`,
@@ -48,12 +49,12 @@ export const HEADER_WORDS = {
 
 /** Names that fit a field only when nothing better does. The owner is asked to check these. `other` is never imported. */
 export const LOOSE_HEADERS = [
-  ['other', /\b(hsn|sac|conversion|reorder|alert|account|total|value|id)\b|^(tax|vat|[csi]?gst|cess)\b|tax rate/],
+  ['other', /\b(hsn|sac|conversion|reorder|alert|account|total|value|id)\b|^(tax|vat|[csi]?gst|cess)\b|tax rate|\?$/],
   ['stock', /^(current|closing|available) (quantity|qty|stock)/],
   ['costPrice', /\b(cost|purchase|buying)\b/],
   ['mrp', /\bmrp\b/],
   ['sellPrice', /\b(avg|average|modal)\b|औसत/],
   ['sellPrice', /\b(new|today|todays|revised|selling|sales?|retail)\b.*\b(price|rate)\b/],
-  ['sellPrice', /\b(price|rate|charges?|fees?)\b|मूल्य|कीमत|भाव|दाम|रेट/],
+  ['sellPrice', /\b(price|rate|wholesale|charges?|fees?)\b|मूल्य|कीमत|भाव|दाम|रेट/],
   ['sellPrice', /^(amount|amt|rs|inr|rupees|₹)( |$)/],
 ];

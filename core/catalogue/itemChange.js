@@ -29,6 +29,8 @@ function applyEntry(entry, item, context) {
 
 const lacksPrice = ({ fields, offer }) => (fields.sellPrice ?? offer?.priceBefore) === undefined;
 
+export const givesPrice = (entry) => !lacksPrice(entry) || entry.fields.mrp > 0;
+
 /** Many files fill the selling price only where it is below the list price. */
 function applyAtMrp(entry, item, context) {
   const priced = { ...entry, fields: { ...entry.fields, sellPrice: entry.fields.mrp } };
@@ -38,7 +40,7 @@ function applyAtMrp(entry, item, context) {
 
 /** The item that a row makes, as `{fields, remarks}`. It lacks `name` or `sellPrice` where the row gives none. */
 export function newItemFrom(entry, context) {
-  const apply = lacksPrice(entry) && entry.fields.mrp > 0 ? applyAtMrp : applyEntry;
+  const apply = lacksPrice(entry) && givesPrice(entry) ? applyAtMrp : applyEntry;
   const { fields, remarks } = apply(entry, BLANK_ITEM, context);
   fields.unit ??= entry.impliedUnit ?? BLANK_ITEM.unit;
   return { fields, remarks };
@@ -47,7 +49,7 @@ export function newItemFrom(entry, context) {
 /** What a row changes in an item, as `{fields, remarks}`. Another way to write its unit or measure is no change. */
 export function changeTo(item, entry, context) {
   const priceIsBlank = context.mappedFields.includes('sellPrice') && lacksPrice(entry);
-  const followsMrp = priceIsBlank && entry.fields.mrp > 0 && item.sellPrice === item.mrp;
+  const followsMrp = priceIsBlank && givesPrice(entry) && item.sellPrice === item.mrp;
   const { fields: stated, remarks } = (followsMrp ? applyAtMrp : applyEntry)(entry, item, context);
   if (priceIsBlank && !followsMrp) remarks.push(rowRemark(entry.row, 'priceKept'));
 
@@ -56,8 +58,8 @@ export function changeTo(item, entry, context) {
     const isSynonym = !context.isOwnExport && unitKey(fields.unit) === unitKey(item.unit);
     if (isSynonym || foldText(entry.writtenUnit) === foldText(item.unit)) delete fields.unit;
   }
-  const restated = ['weight', 'weightUnit', 'packQty'].filter((field) => field in fields);
-  if (restated.length > 0 && !('size' in fields) && measureKey(stated) === measureKey(item)) {
+  const restated = ['weight', 'weightUnit', 'packQty', !item.size && 'size'].filter((field) => field in fields);
+  if (restated.length > 0 && measureKey(stated, context.measureFields) === measureKey(item, context.measureFields)) {
     restated.forEach((field) => delete fields[field]);
   }
   return { fields, remarks };

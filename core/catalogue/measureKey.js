@@ -3,12 +3,18 @@ import { foldText } from '../text.js';
 import { readPackSize } from './packSize.js';
 import { unitReader } from './units.js';
 
-export const MEASURE_FIELDS = ['size', 'weight', 'packQty'];
+const MEASURE_FIELDS = ['size', 'weight', 'packQty'];
 
 const readUnit = unitReader();
 
 /** "Nos" and "pc" have the same key. */
 export const unitKey = (unit) => readUnit(unit) ?? foldText(unit);
+
+/** The parts of a measure that a file speaks of. One without a size column can still name an item that has a size. */
+export function measureFieldsIn({ entries, mappedFields }) {
+  if (mappedFields.includes('packSize')) return MEASURE_FIELDS;
+  return MEASURE_FIELDS.filter((field) => mappedFields.includes(field) || entries.some(({ fields }) => fields[field]));
+}
 
 /** Equal for equal measures, judged on the `compared` fields alone: 1000 g, 1 kg and the size "1 Kg" are the same. */
 export function measureKey(item, compared = MEASURE_FIELDS) {

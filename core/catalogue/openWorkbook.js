@@ -14,7 +14,7 @@ const PDF_AND_PICTURE_SIGNATURES = [
   [0x89, 0x50, 0x4e, 0x47],
   [0xff, 0xd8, 0xff],
 ];
-const BINARY_JSON_OR_RTF = /\0|^\s*(\{\s*["\\]|\[\s*[[{])/;
+const BINARY_JSON_OR_RTF = /^.{0,8}\0|^\s*(\{\s*["\\]|\[\s*[[{])/;
 // Many billing programs save a web page or XML under the name .xls.
 const MARKUP = /^\s*<(\?xml|!doctype|html|head|meta|style|body|div|table)/i;
 

@@ -1,6 +1,9 @@
 // Above this many look-alikes, trying every row against every item would cost more than it is worth.
 const LARGEST_SEARCH = 20;
 
+const ALL_TOGETHER = [() => null, () => null];
+const BY_PRICE = [({ fields, offer }) => offer?.priceBefore ?? fields.sellPrice, ({ sellPrice }) => sellPrice];
+
 export function groupBy(elements, keyOf) {
   const groups = new Map();
   for (const element of elements) {
@@ -11,8 +14,13 @@ export function groupBy(elements, keyOf) {
   return groups;
 }
 
+const pairInOrder = (entries, items) =>
+  entries.slice(0, items.length).map((entry, position) => [items[position], entry]);
+
 /** A maximum matching by augmenting paths: a row may take another's item if that row fits a second one. */
-function pairBySearch(entries, items, leavesUnchanged, pairs) {
+function pairBySearch(entries, items, { leavesUnchanged }) {
+  const pairs = new Map();
+  if (items.length > LARGEST_SEARCH) return pairs;
   const fitting = new Map(entries.map((entry) => [entry, items.filter((item) => leavesUnchanged(item, entry))]));
   const seat = (entry, tried) =>
     fitting.get(entry).some((item) => {
@@ -23,35 +31,33 @@ function pairBySearch(entries, items, leavesUnchanged, pairs) {
       return true;
     });
   entries.forEach((entry) => seat(entry, new Set()));
+  return pairs;
 }
 
 /**
  * Among rows and items of one name and measure, pairs those that agree wholly, and then those that agree in price,
- * as a map from item to entry.
- * A file with repeated rows then changes nothing the second time, in whatever order the list holds its items.
+ * as a map from item to entry. A file with repeated rows then changes nothing the second time, in whatever order the
+ * list holds its items.
  */
-export function pairLookAlikes(entries, items, { entryContent, itemContent, leavesUnchanged }) {
+export function pairLookAlikes(entries, items, comparison) {
   const pairs = new Map();
-  const twins = groupBy(items, itemContent);
-  const unpaired = [];
-  for (const entry of entries) {
-    const twin = twins.get(entryContent(entry))?.pop();
-    if (twin) pairs.set(twin, entry);
-    else unpaired.push(entry);
+
+  function pairRest([entryKey, itemKey], pair) {
+    const paired = new Set(pairs.values());
+    const itemGroups = groupBy(
+      items.filter((item) => !pairs.has(item)),
+      itemKey,
+    );
+    const waiting = entries.filter((entry) => !paired.has(entry));
+    for (const [key, group] of groupBy(waiting, entryKey)) {
+      for (const [item, entry] of pair(group, itemGroups.get(key) ?? [], comparison)) pairs.set(item, entry);
+    }
   }
 
-  // Items that hold more than the file says have no twin, but a row that leaves one unchanged has its price.
-  const itemsByPrice = groupBy(
-    items.filter((item) => !pairs.has(item)),
-    ({ sellPrice }) => sellPrice,
-  );
-  for (const [price, group] of groupBy(unpaired, ({ fields, offer }) => offer?.priceBefore ?? fields.sellPrice)) {
-    const samePrice = itemsByPrice.get(price) ?? [];
-    if (samePrice.length <= LARGEST_SEARCH) pairBySearch(group, samePrice, leavesUnchanged, pairs);
-    const seated = new Set(samePrice.map((item) => pairs.get(item)));
-    const left = samePrice.filter((item) => !pairs.has(item));
-    const waiting = group.filter((entry) => !seated.has(entry));
-    waiting.slice(0, left.length).forEach((entry, position) => pairs.set(left[position], entry));
-  }
+  pairRest(ALL_TOGETHER, pairBySearch);
+  // Too many to search at once are split by content, and what is left by price.
+  pairRest([comparison.entryContent, comparison.itemContent], pairInOrder);
+  pairRest(BY_PRICE, pairBySearch);
+  pairRest(BY_PRICE, pairInOrder);
   return pairs;
 }

@@ -3,7 +3,7 @@ import { BLANK_ITEM } from '../records.js';
 import { foldText } from '../text.js';
 import { changeTo, newItemFrom } from './itemChange.js';
 import { matchItems } from './matchItems.js';
-import { measureKey } from './measureKey.js';
+import { measureFieldsIn, measureKey } from './measureKey.js';
 import { rowRemark, skippedRow } from './problems.js';
 import { visitWithProgress } from './progress.js';
 
@@ -15,18 +15,19 @@ const CONTENT_FIELDS = ['name', 'sellPrice', ...Object.keys(BLANK_ITEM)].filter(
 
 const identityOf = ({ fields }) => [foldText(fields.name ?? ''), measureKey(fields), fields.unit].join('\n');
 
-/** A code belongs to its first row. A later row is skipped if it is the same item, and otherwise loses the code. */
+/** A code belongs to its first whole row. Another row is skipped if it is the same item, or else loses the code. */
 function withUniqueCodes(entries, problems) {
+  const isWhole = ({ fields }) => fields.name && fields.sellPrice !== undefined;
   const owners = new Map();
-  return entries.flatMap((entry) => {
+  for (const entry of [...entries.filter(isWhole), ...entries]) {
     const key = codeKey(entry.fields.code);
-    const owner = owners.get(key);
-    if (!owner) {
-      if (key) owners.set(key, entry);
-      return [entry];
-    }
+    if (key && !owners.has(key)) owners.set(key, entry);
+  }
+  return entries.flatMap((entry) => {
+    const owner = owners.get(codeKey(entry.fields.code)) ?? entry;
+    if (owner === entry) return [entry];
     const { code, ...fields } = entry.fields;
-    const params = { value: code, firstRow: owner.row };
+    const params = { value: code, otherRow: owner.row };
     if (fields.name && identityOf(entry) !== identityOf(owner)) {
       return [{ ...entry, fields, problems: [...entry.problems, rowRemark(entry.row, 'repeatedCode', params)] }];
     }
@@ -60,7 +61,8 @@ function categoryBook(categories) {
  */
 export function* planImport(rowsResult, { items = [], categories = [], today }) {
   const { mappedFields, isOwnExport, headings, rowCount } = rowsResult;
-  const context = { today, mappedFields, isOwnExport };
+  const measureFields = measureFieldsIn(rowsResult);
+  const context = { today, mappedFields, measureFields, isOwnExport };
   const isLive = ({ deleted }) => !deleted;
   const book = categoryBook(categories.filter(isLive));
   const problems = [...rowsResult.problems];
@@ -78,7 +80,7 @@ export function* planImport(rowsResult, { items = [], categories = [], today }) 
 
   const entries = withUniqueCodes(rowsResult.entries, problems);
   const { matches, ambiguous, namesakes } = yield* matchItems(
-    { entries, mappedFields },
+    { entries, measureFields },
     items.filter(isLive),
     comparison,
     MATCHING_SHARE,

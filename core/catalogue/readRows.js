@@ -3,6 +3,7 @@ import { DATE_FORMATS } from '../days.js';
 import { LIMITS } from '../limits.js';
 import { cellText } from './cells.js';
 import { decimalMarkOf, shorten } from './cellValues.js';
+import { dateFormatOf } from './dayCell.js';
 import { headerPhrase } from './headers.js';
 import { rowRemark, skippedRow } from './problems.js';
 import { visitWithProgress } from './progress.js';
@@ -11,6 +12,7 @@ import { rowSorter } from './rowKinds.js';
 import { unitLabelReader, unitReader } from './units.js';
 
 const NUMBER_FIELDS = ['sellPrice', 'mrp', 'costPrice', 'priceBeforeOffer', 'offerAmount', 'weight', 'stock'];
+const DATE_FIELDS = ['offerStart', 'offerEnd'];
 const NO_COLUMNS = Object.freeze([]);
 
 /** The unit in a header such as "Rate/kg" or "Weight (gm)". */
@@ -18,18 +20,21 @@ function unitInHeader({ header, field }, readUnit) {
   const phrase = headerPhrase(header);
   // "Price (L)" is the price of the large size.
   if (field !== 'weight' && !/\/|\bper |प्रति/.test(phrase)) return undefined;
-  const words = phrase.split(/[ /()[\]]+/).filter(Boolean);
-  return readUnit(words.pop() ?? '') ?? undefined;
+  return phrase
+    .split(/[ /()[\]]+/)
+    .map(readUnit)
+    .filter(Boolean)
+    .pop();
 }
 
-/** A file that writes "12,50" anywhere means one and a quarter by "1,250", whatever the phone says. */
-function decimalMarkInFile(body, columns) {
-  const marks = new Set();
+/** A file that writes "12,50" or "03/25/2027" anywhere has shown how to read its "1,250" or "03/01/2027". */
+function habitOfFile(body, columns, habitShownBy) {
+  const habits = new Set();
   for (const { index } of columns) {
-    for (const { cells } of body) if (typeof cells[index] === 'string') marks.add(decimalMarkOf(cells[index]));
+    for (const { cells } of body) if (typeof cells[index] === 'string') habits.add(habitShownBy(cells[index]));
   }
-  marks.delete(null);
-  return marks.size === 1 ? [...marks][0] : null;
+  habits.delete(null);
+  return habits.size === 1 ? [...habits][0] : null;
 }
 
 /** Everything that reading a cell depends on. */
@@ -46,7 +51,7 @@ function prepareReading(body, layout, { vocabulary, decimalSeparator = '.', date
     mappedColumns.map(({ field }) => [field, mappedColumns.filter((column) => column.field === field)]),
   );
   const columnsFor = (field) => byField.get(field) ?? NO_COLUMNS;
-  const markInFile = decimalMarkInFile(body, NUMBER_FIELDS.flatMap(columnsFor));
+  const markInFile = habitOfFile(body, NUMBER_FIELDS.flatMap(columnsFor), decimalMarkOf);
   return {
     mappedColumns,
     columnsFor,
@@ -56,8 +61,17 @@ function prepareReading(body, layout, { vocabulary, decimalSeparator = '.', date
     readUnitLabel: unitLabelReader(vocabulary),
     decimalSeparator: markInFile ?? decimalSeparator,
     separatorIsKnown: markInFile !== null,
-    dateFormat,
+    dateFormat: habitOfFile(body, DATE_FIELDS.flatMap(columnsFor), dateFormatOf) ?? dateFormat,
   };
+}
+
+/** In a CSV, an unquoted comma pushes the rest of its row into the wrong columns. */
+function shiftDetector({ fieldCounts }, body, headerRow, mappedColumns) {
+  if (!fieldCounts) return () => false;
+  const counts = body.filter(({ cells }) => cells.length > 1).map(({ row }) => fieldCounts[row - 1]);
+  const usualCount = counts.sort((a, b) => a - b)[Math.floor((counts.length - 1) / 2)];
+  const width = Math.max(fieldCounts[headerRow - 1] ?? usualCount, ...mappedColumns.map(({ index }) => index + 1));
+  return ({ row, cells }) => cells.length > width || fieldCounts[row - 1] > Math.max(width, usualCount);
 }
 
 /** A sheet printed in two halves has a second name column, which is not read. */
@@ -76,9 +90,7 @@ export function* readRows(sheet, layout, options = {}) {
   const reading = prepareReading(body, layout, options);
   const { kindOf, firstHeading } = rowSorter({ above, header, body }, reading);
   const unreadNames = secondNameColumns(layout);
-  // In a CSV, an unquoted comma pushes the rest of its row into the wrong columns.
-  const headerWidth = sheet.fieldCounts?.[layout.headerRow - 1] ?? Infinity;
-  const widestRow = Math.max(headerWidth, ...reading.mappedColumns.map(({ index }) => index + 1));
+  const isShifted = shiftDetector(sheet, body, layout.headerRow, reading.mappedColumns);
 
   const entries = [];
   const problems = [];
@@ -99,7 +111,7 @@ export function* readRows(sheet, layout, options = {}) {
   }
 
   yield* visitWithProgress(body, [0, 1], (sheetRow, position) => {
-    const kind = sheetRow.cells.length > widestRow ? { skip: 'extraCells' } : kindOf(position);
+    const kind = isShifted(sheetRow) ? { skip: 'extraCells' } : kindOf(position);
     if (!kind) {
       readItemRow(sheetRow);
     } else if (kind.skip) {

@@ -27,11 +27,14 @@ export function rowSorter({ above, header, body }, { columnsFor, mappedColumns, 
   const repeatsHeader = (sheetRow) =>
     labels.length > 1 && labels.every(([index, label]) => foldText(cellText(sheetRow?.cells[index])) === label);
   const isTotal = ({ cells }) =>
-    cells.some((cell) => typeof cell === 'string' && TOTAL.test(cell)) && cells.filter(holdsWords).length === 1;
+    cells.some((cell) => typeof cell === 'string' && TOTAL.test(cell)) &&
+    cells.filter((cell) => holdsWords(cell) && /^[^\d(-]/.test(cell)).length === 1;
 
   const hasSections = body.some((sheetRow, position) => loneText(sheetRow) && repeatsHeader(body[position + 1]));
   const headingAbove = hasSections ? loneText(above) : null;
-  const model = headingAbove ? null : loneText(body[0]);
+  // A sheet with headings opens with one, which shows how the others look.
+  const opening = headingAbove ? null : loneText(body[0]);
+  const model = opening && (opening.looks.length > 0 || body.slice(1, -1).some(loneText)) ? opening : null;
 
   // A name alone may be a heading or an item without a price, so it must look like a heading.
   function isHeading({ column, looks }, next) {

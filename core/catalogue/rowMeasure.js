@@ -12,7 +12,7 @@ const OTHER_WEIGHT_UNIT = /\b(lbs?|oz)\b/i;
 
 /** A number that may have its unit after it, as in "25 Kgs". The value is `{amount, unit}`. */
 const withUnitWord = (readNumber) => (cell, reading) => {
-  const split = holdsWords(cell) ? splitAmount(withPlainMinus(cell)) : null;
+  const split = typeof cell === 'string' ? splitAmount(withPlainMinus(cell)) : null;
   const unit = split?.word ? reading.readUnit(split.word) : null;
   // "2k" and "5 lakh" are not two and five.
   const isCounted = unit || /^(?!lakh|lac|crore|thousand)[a-z]{3,20}$/.test(split?.word ?? '');
@@ -39,7 +39,8 @@ function readWeight(reader, soldBy) {
   const [column] = reader.filledColumns('weight');
   if (!column) return {};
   const cell = reader.cells[column.index];
-  if (!holdsNumber(cell)) {
+  // "5 Kgs" also reads as a number, since KGS is a currency.
+  if (!holdsNumber(cell) || splitAmount(cellText(cell))?.word) {
     const { packQty, ...content } = packOrSize(reader.text('weight'), reading);
     return packQty ? { ...content, packQty } : content;
   }
@@ -61,6 +62,14 @@ function unlessZero(readCell) {
   return (cell, reading) => (/^0([.,]0*)?$/.test(cellText(cell)) ? {} : readCell(cell, reading));
 }
 
+/** Excel turns a size typed as 1/2 or 6-8 into a date. */
+function flagDatesAsSizes(reader) {
+  for (const { index } of [...reader.filledColumns('size'), ...reader.filledColumns('packSize')]) {
+    const cell = reader.cells[index];
+    if (cell.kind === 'date') reader.remark('sizeIsDate', { value: cellText(cell) });
+  }
+}
+
 function joinSizes(reader, otherSizes) {
   const written = reader.filledColumns('size').map(({ index }) => cellText(reader.cells[index]));
   const whole = [...written, ...otherSizes].filter((size) => size && size !== NO_VARIANT).join(' / ');
@@ -79,6 +88,7 @@ export function readMeasure(reader) {
   const weight = readWeight(reader, unit);
   const stock = reader.read('stock', withUnitWord(readStockCell));
   const fields = { unit, ...packInUnit, ...pack, ...weight, stock: stock?.amount };
+  flagDatesAsSizes(reader);
   fields.size = joinSizes(reader, [pack.size, weight.size]);
   fields.packQty = reader.read('packQty', unlessZero(readPieceCount)) ?? fields.packQty;
 

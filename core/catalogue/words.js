@@ -1,7 +1,7 @@
 import { foldText } from '../text.js';
 
 /** "M.R.P.", "m r p" and "MRP*" have the same key. */
-export const wordKey = (text) => foldText(text).replace(/[\s.,:;*#?'"’_/()[\]॰-]/g, '');
+export const wordKey = (text) => foldText(text).replace(/[\s.,:;*#'"’_/()[\]॰-]/g, '');
 
 /**
  * A map from a word's key to `{meaning, rank}`. `builtIn` has comma-separated words for each meaning, best first.
