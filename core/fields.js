@@ -1,7 +1,8 @@
 // Readers for typed fields. Each returns `{value}`, which is null for a blank field, or `{error: {code, params}}`.
 import Big from 'big.js';
 import { LIMITS } from './limits.js';
-import { cleanText, fitsLength } from './text.js';
+import { plainAmount } from './money.js';
+import { cleanText, fitsLength, storableText } from './text.js';
 import { normaliseNumber } from './typedNumber.js';
 
 export const refuse = (code, params = {}) => ({ error: { code, params } });
@@ -72,6 +73,21 @@ export function collectFields(results) {
   return { values, errors };
 }
 
+/** What was typed into the fields that have errors, for a draft to keep. Null when there are none. */
+export function unreadText(form, errors) {
+  const fields = Object.keys(errors);
+  return fields.length > 0 ? Object.fromEntries(fields.map((field) => [field, storableText(form[field])])) : null;
+}
+
+/** A number as a field's text, which the readers above turn back into the same number. */
+export const numberText = (number, { decimalSeparator = '.' } = {}) =>
+  String(number ?? '').replace('.', decimalSeparator);
+
+export const moneyText = (minor, typing) => numberText(minor == null ? null : plainAmount(minor), typing);
+
+const isSame = (one = null, other = null) =>
+  one === other || (typeof one === 'object' && JSON.stringify(one) === JSON.stringify(other));
+
 /** The fields of `after` that differ from `before`. Missing and null are the same. */
 export const changedFields = (before, after) =>
-  Object.fromEntries(Object.entries(after).filter(([field, value]) => (before[field] ?? null) !== (value ?? null)));
+  Object.fromEntries(Object.entries(after).filter(([field, value]) => !isSame(before[field], value)));

@@ -1,4 +1,5 @@
 // For the server and other Node programs. The app imports single modules, so that it starts without the heavy ones.
+export { readCatalogue } from './catalogue/readCatalogue.js';
 export * from './codes.js';
 export * from './currencies.js';
 export * from './days.js';

@@ -39,3 +39,6 @@ export const BLANK_ITEM = Object.freeze({
   ...NO_OFFER,
   stock: null,
 });
+
+/** A new record with the content of another, and none of its version. */
+export const copyOf = ({ updatedAt, deviceId, ...content }, fields) => ({ ...content, ...fields });
