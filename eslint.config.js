@@ -39,7 +39,10 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.*'], languageOptions: { globals: globals.node } },
+  {
+    files: ['server/**', 'dev/**', 'test/**', 'bench/**', '*.config.js', '*.cjs'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['App.js', 'index.js', 'src/**', 'core/**'],

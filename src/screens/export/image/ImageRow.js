@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { joinFacts } from '../../../documents/letterhead.js';
+import { palette } from '../../../styles/tokens.js';
+import { ImagePrice } from './ImagePrice.js';
+import { ImageText, px } from './ImageText.js';
+
+export function ImageRow({ described, items: [item], renderPhoto }) {
+  const entry = described.entryOf(item);
+  return (
+    <View style={styles.row}>
+      {renderPhoto(item.photoHash, styles.photo, 'cover')}
+      <ImageText style={styles.name}>
+        {`${entry.name}  `}
+        <ImageText colour="slate">{joinFacts(entry.description, entry.ownerFacts)}</ImageText>
+      </ImageText>
+      <ImagePrice entry={entry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: px(12),
+    borderBottomWidth: px(1),
+    borderColor: palette.border,
+  },
+  name: { flexGrow: 1, flexBasis: px(400) },
+  photo: { width: px(30), height: px(30), borderRadius: px(4) },
+});
