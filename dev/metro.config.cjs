@@ -1,0 +1,6 @@
+const config = require('../metro.base.cjs')(__dirname);
+
+// SQLite and the barcode decoder are WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
