@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { enableScreens } from 'react-native-screens';
 import { showToast } from '../../src/components/ToastHost.js';
 import { createPhoneServices } from '../../src/services/createPhoneServices.js';
 import { jsonSlot } from '../../src/services/smallStores.js';
@@ -11,6 +12,8 @@ import { claimThisTab } from './singleTab.js';
 
 /** The phone's services, with stand-ins for those that Expo lacks in a browser. */
 export function createBrowserServices(settings) {
+  // Detaches inactive tabs, which is the default on Android and iOS.
+  enableScreens();
   const phone = createPhoneServices({ ...settings, localFiles: browserFiles });
   return {
     ...phone,

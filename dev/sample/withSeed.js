@@ -3,20 +3,23 @@ import { openDatabase } from '../../src/database/openDatabase.js';
 import { recordPhoto } from '../../src/database/photoLedger.js';
 import { createWriter } from '../../src/database/writer.js';
 
-async function plant(sql, { records, photos = {} }, { newId, now, photoFiles }) {
+async function insertSeed(sql, { records, photos = {} }, { newId, now, photoFiles }) {
   const deviceId = newId();
   const { save } = createWriter(sql, { deviceId, now: now() });
   await writeDeviceState(sql, { deviceId });
   for (const [type, ofType] of Object.entries(records)) {
     await save(type, type === 'SeriesHolder' ? ofType.map((holder) => ({ holderId: deviceId, ...holder })) : ofType);
   }
-  for (const [hash, bytes] of Object.entries(photos)) {
-    await photoFiles.write(hash, Uint8Array.from(bytes));
+  for (const [hash, base64] of Object.entries(photos)) {
+    await photoFiles.write(
+      hash,
+      Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
+    );
     await recordPhoto(sql, { hash, addedAt: now() });
   }
 }
 
-/** Fills a new database, through the app's own write path, with what `loadSeed()` gives: `{records, photos}`. */
+/** Seeds a new database through the app's write path. `loadSeed()` returns `{records, photos}`, with photos as base64 by hash. */
 export const withSeed = (services, loadSeed) => ({
   ...services,
   async connectDatabase() {
@@ -24,7 +27,7 @@ export const withSeed = (services, loadSeed) => ({
     const database = await openDatabase(connection);
     if (!(await database.read(readDeviceState)).deviceId) {
       const seed = await loadSeed();
-      await database.transaction((sql) => plant(sql, seed, services));
+      await database.transaction((sql) => insertSeed(sql, seed, services));
     }
     return connection;
   },

@@ -1,17 +1,17 @@
-// SCREENSHOTS=<folder> also saves a picture of each screen, in every size and language.
+// SCREENSHOTS=<directory> also saves a screenshot of each screen, in every size and language.
 import AxeBuilder from '@axe-core/playwright';
 import { LIMITS } from '@rateleaf/core/limits.js';
 import { sampleShop } from '../../dev/sample/sampleShop.js';
 import { expect, test } from './support/fixtures.js';
 import { createTour } from './support/tour.js';
 
-const folder = process.env.SCREENSHOTS;
+const outputDirectory = process.env.SCREENSHOTS;
 const SIZES = {
   small: { width: 360, height: 640 },
   phone: { width: 390, height: 844 },
   tablet: { width: 1024, height: 768 },
 };
-const VIEWS = folder
+const VIEWS = outputDirectory
   ? Object.keys(SIZES).flatMap((size) => [
       [size, 'en'],
       [size, 'hi'],
@@ -38,28 +38,28 @@ function shopWithExtremes(language) {
   return seed;
 }
 
-/** Runs in the page: the texts that reach past the screen's sides, outside anything made to scroll sideways. */
+/** Runs in the page. Returns the texts that overflow the viewport width, except inside a horizontal scroll view. */
 function findClippedText() {
-  const scrollsSideways = (element) =>
-    element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  const hasHorizontalScroll = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || hasHorizontalScroll(element.parentElement));
   return [...document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *)')]
     .filter((text) => {
       const { left, right, width } = text.getBoundingClientRect();
-      return width > 0 && (left < 0 || right > innerWidth + 1) && !scrollsSideways(text);
+      return width > 0 && (left < 0 || right > innerWidth + 1) && !hasHorizontalScroll(text);
     })
     .map((text) => text.textContent);
 }
 
 for (const [size, language] of VIEWS) {
   for (const part of ['firstRun', 'lists', 'files', 'invoices']) {
-    test(`every screen is accessible and unclipped: ${part}, ${size}, ${language}`, async ({ openPhone, server }) => {
+    test(`every screen is accessible and unclipped: ${part}, ${size}, ${language}`, async ({ openApp, server }) => {
       test.slow();
       const seed = part === 'firstRun' ? undefined : shopWithExtremes(language);
-      const phone = await openPhone({ seed, settings: { apiUrl: server.url }, device: { viewport: SIZES[size] } });
-      const { page } = phone;
-      let visited = 0;
+      const app = await openApp({ seed, settings: { apiUrl: server.url }, contextOptions: { viewport: SIZES[size] } });
+      const { page } = app;
+      let screenCount = 0;
 
-      async function visit(name) {
+      async function checkScreen(name) {
         await expect(page.getByRole('progressbar')).toHaveCount(0);
         // Legacy mode, as the other opens a second tab for each check.
         const { violations } = await new AxeBuilder({ page })
@@ -67,8 +67,10 @@ for (const [size, language] of VIEWS) {
           .exclude('iframe')
           .withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
           .analyze();
-        if (folder)
-          await page.screenshot({ path: `${folder}/${size}-${language}/${part}-${(visited += 1) + 10}-${name}.png` });
+        if (outputDirectory)
+          await page.screenshot({
+            path: `${outputDirectory}/${size}-${language}/${part}-${(screenCount += 1) + 10}-${name}.png`,
+          });
         expect
           .soft(
             violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
@@ -77,7 +79,7 @@ for (const [size, language] of VIEWS) {
           .toEqual([]);
         expect.soft(await page.evaluate(findClippedText), name).toEqual([]);
       }
-      await createTour(language, visit)[part](phone, server);
+      await createTour(language, checkScreen)[part](app, server);
     });
   }
 }

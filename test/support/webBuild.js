@@ -4,40 +4,44 @@ import Fastify from 'fastify';
 import { exportBundles } from '../../dev/expoCli.js';
 import { startPrinter } from '../../dev/printer/startPrinter.js';
 
-const DEV_FOLDER = fileURLToPath(new URL('../../dev/', import.meta.url));
+const DEV_DIRECTORY = fileURLToPath(new URL('../../dev/', import.meta.url));
 
-export const PHONE = {
+export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   locale: 'en-IN',
   timezoneId: 'Asia/Kolkata',
   hasTouch: true,
 };
 
-/** Makes the production-mode browser build. REUSE_BUILD=1 keeps the last one, for work on the tests themselves. */
-export function buildForBrowser() {
-  if (!process.env.REUSE_BUILD) exportBundles(DEV_FOLDER, ['--platform', 'web']);
+/** Exports the production-mode web build. REUSE_BUILD=1 keeps the previous output. */
+export function exportWebBuild() {
+  if (!process.env.REUSE_BUILD) exportBundles(DEV_DIRECTORY, ['--platform', 'web']);
 }
 
-/** Serves that build and its printer. `prepare(context, {seed, ...settings})` sets a browser profile up to use them. */
-export async function serveBrowserBuild() {
+/** Runs in the page before the app loads. */
+function installDevSettings({ seedPath, ...settings }) {
+  const loadSeed = async () => (await fetch(seedPath)).json();
+  globalThis.rateleafDevSettings = { ...settings, loadSeed: seedPath && loadSeed };
+}
+
+/** Serves the web build and the PDF printer. `configureContext` points a browser context at them. */
+export async function serveWebBuild() {
   const server = Fastify({ forceCloseConnections: true });
   const seeds = [];
-  await server.register(fastifyStatic, { root: `${DEV_FOLDER}dist` });
+  await server.register(fastifyStatic, { root: `${DEV_DIRECTORY}dist` });
   server.get('/seeds/:index', async (request) => seeds[request.params.index]);
   const [url, printer] = await Promise.all([server.listen({ host: '127.0.0.1', port: 0 }), startPrinter()]);
 
-  function prepare(context, { seed, ...settings }) {
-    const seedPath = seed && `/seeds/${seeds.push(seed) - 1}`;
-    function configure({ path, ...given }) {
-      globalThis.rateleafDevSettings = { ...given, loadSeed: path && (async () => (await fetch(path)).json()) };
-    }
-    return context.addInitScript(configure, {
+  function configureContext(context, { seed, ...settings }) {
+    const seedPath = seed && `/seeds/${seeds.length}`;
+    if (seed) seeds.push(seed);
+    return context.addInitScript(installDevSettings, {
       apiUrl: '',
       sentryDsn: '',
       printerUrl: printer.url,
+      seedPath,
       ...settings,
-      path: seedPath,
     });
   }
-  return { url, prepare, stop: () => Promise.all([server.close(), printer.stop()]) };
+  return { url, configureContext, stop: () => Promise.all([server.close(), printer.stop()]) };
 }

@@ -1,50 +1,65 @@
-import { test as base, expect } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 import { buildShop } from '../../../dev/sample/buildShop.js';
 import { startRealServer } from '../../support/realServer.js';
-import { PHONE, serveBrowserBuild } from '../../support/webBuild.js';
-import { Phone } from './Phone.js';
+import { PHONE_CONTEXT_OPTIONS, serveWebBuild } from '../../support/webBuild.js';
+import { AppPage } from './AppPage.js';
 
-const running = (start) => [
-  async ({ playwright }, provide) => {
-    const service = await start(playwright);
+const EXTERNAL_URL = /^https?:\/\/(?!127\.0\.0\.1)/;
+
+function defineWorkerService(startService) {
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
+  async function provideService({}, provide) {
+    const service = await startService();
     await provide(service);
     await service.stop();
-  },
-  { scope: 'worker' },
-];
+  }
+  return [provideService, { scope: 'worker' }];
+}
 
-export const test = base.extend({
-  site: running(() => serveBrowserBuild()),
-  server: running(() => startRealServer()),
+function watchPageErrors(page, onError) {
+  page.on('console', (message) => message.type() === 'error' && onError(message.text()));
+  page.on('pageerror', (error) => onError(error.stack));
+  page.on('request', (request) => EXTERNAL_URL.test(request.url()) && onError(`External request: ${request.url()}`));
+}
+
+export const test = baseTest.extend({
+  webBuild: defineWorkerService(serveWebBuild),
+  server: defineWorkerService(startRealServer),
 
   /**
-   * `await openPhone({shop})` opens the app in a new browser profile, holding `buildShop(shop)` if given.
-   * A console error or a request that leaves this machine fails the test, unless it matches `expectsErrors`.
+   * `openApp(options)` opens the app in a new browser context, seeded with `options.seed` or `buildShop(options.shop)`.
+   * A console error or an external request fails the test unless it matches `options.expectedErrors`.
    */
-  async openPhone({ browser, site }, provide) {
+  async openApp({ browser, webBuild }, provide) {
     const contexts = [];
-    const faults = [];
+    const unexpectedErrors = [];
+
     await provide(
-      async ({ shop, seed = shop && buildShop(shop), settings, device, using = browser, now, expectsErrors } = {}) => {
-        const context = await using.newContext({ ...PHONE, ...device });
+      async ({
+        shop,
+        seed = shop && buildShop(shop),
+        settings,
+        contextOptions,
+        time,
+        expectedErrors,
+        customBrowser,
+      } = {}) => {
+        const context = await (customBrowser ?? browser).newContext({ ...PHONE_CONTEXT_OPTIONS, ...contextOptions });
         contexts.push(context);
-        await site.prepare(context, { seed, ...settings });
-        if (now) await context.clock.install({ time: new Date(now) });
+        await webBuild.configureContext(context, { seed, ...settings });
+        if (time) await context.clock.install({ time: new Date(time) });
 
         const page = await context.newPage();
-        const note = (text) => expectsErrors?.test(text) || faults.push(text);
-        page.on('console', (message) => message.type() === 'error' && note(message.text()));
-        page.on('pageerror', (error) => note(error.stack));
-        page.on(
-          'request',
-          (request) => /^https?:\/\/(?!127\.0\.0\.1)/.test(request.url()) && faults.push(request.url()),
-        );
-        await page.goto(site.url);
-        return new Phone(page);
+        watchPageErrors(page, (message) => {
+          if (!expectedErrors?.test(message)) unexpectedErrors.push(message);
+        });
+        await page.goto(webBuild.url);
+        return new AppPage(page);
       },
     );
+
     for (const context of contexts) await context.close();
-    expect(faults).toEqual([]);
+    expect(unexpectedErrors).toEqual([]);
   },
 });
 

@@ -1,1 +1,1 @@
-export { buildForBrowser as default } from '../../support/webBuild.js';
+export { exportWebBuild as default } from '../../support/webBuild.js';
