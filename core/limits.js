@@ -15,5 +15,6 @@ export const LIMITS = Object.freeze({
   importBytes: 20 * 1024 * 1024,
   importRows: 100_000,
   pushChanges: 500,
+  photoLongSide: 1024,
   photoBytes: 2 * 1024 * 1024,
 });

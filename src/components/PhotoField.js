@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useAttempt } from '../hooks/useAttempt.js';
+import { useGalleryPhoto } from '../hooks/useGalleryPhoto.js';
 import { useMenu } from '../hooks/useMenu.js';
 import { usePrompt } from '../hooks/usePrompt.js';
-import { useServices } from '../hooks/useServices.js';
 import { useWording } from '../hooks/useWording.js';
 import { keepPhoto } from '../store/photoThunks.js';
 import { layout } from '../styles/layout.js';
@@ -19,7 +19,7 @@ import { Waiting } from './Waiting.js';
 /** A dashed tile for a photo from the gallery or the camera. Its `value` is the photo's hash. */
 export function PhotoField({ label, size, value, onChange }) {
   const { t } = useWording();
-  const { images } = useServices();
+  const { captureHost, pickPhoto } = useGalleryPhoto();
   const dispatch = useDispatch();
   const prompt = usePrompt();
   const openMenu = useMenu();
@@ -36,7 +36,7 @@ export function PhotoField({ label, size, value, onChange }) {
 
   const actions = [
     { icon: 'camera-outline', label: t('photo.take'), run: takeFrom(() => prompt(PhotoCamera)) },
-    { icon: 'images-outline', label: t('photo.choose'), run: takeFrom(images.pickFromGallery) },
+    { icon: 'images-outline', label: t('photo.choose'), run: takeFrom(pickPhoto) },
     value && { icon: 'trash-outline', label: t('photo.remove'), destroys: true, run: () => onChange(null) },
   ];
 
@@ -46,6 +46,7 @@ export function PhotoField({ label, size, value, onChange }) {
       onPress={() => openMenu(label, actions)}
       style={[layout.centred, !value && styles.empty, { width: size, height: size }]}
     >
+      {captureHost}
       {isKeeping && <Waiting />}
       {!isKeeping && value && <StoredPhoto hash={value} label={label} size={size} />}
       {!isKeeping && !value && (

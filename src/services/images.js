@@ -1,8 +1,7 @@
+import { LIMITS } from '@rateleaf/core/limits.js';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-
-const STORED_LONG_SIDE = 1024;
 
 async function sha256(bytes) {
   const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
@@ -26,14 +25,14 @@ async function saveJpeg(uri, longSide, options) {
 }
 
 export const createImages = (localFiles) => ({
-  /** The address of a picture from the gallery, or null if none was chosen. */
+  /** Resolves to the selected image's `{uri, width, height, mimeType}`, or null if cancelled. */
   async pickFromGallery() {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-    return assets?.[0].uri ?? null;
+    return assets?.[0] ?? null;
   },
 
   async toStoredPhoto(uri) {
-    const bytes = await localFiles.take((await saveJpeg(uri, STORED_LONG_SIDE)).uri);
+    const bytes = await localFiles.take((await saveJpeg(uri, LIMITS.photoLongSide)).uri);
     return { hash: await sha256(bytes), bytes };
   },
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { read, utils } from 'xlsx';
 import { expect, test } from './support/fixtures.js';
-import { createNoiseJpeg, readPngSize } from './support/images.js';
+import { countDarkPixels, createNoiseJpeg, readPngSize } from './support/images.js';
 import { countPdfImages, extractPdfPages, extractPdfText } from './support/pdf.js';
 
 const LAYOUTS = ['List', 'Price cards', 'Rate card'];
@@ -44,19 +44,6 @@ async function shareExport(app) {
 const parseSheetRows = (bytes) =>
   utils.sheet_to_json(Object.values(read(bytes).Sheets)[0], { header: 1, defval: null });
 
-/** Runs in the page. Returns the number of near-black pixels, which only text produces. */
-async function countTextPixels(base64) {
-  const bitmap = await createImageBitmap(await (await fetch(`data:image/png;base64,${base64}`)).blob());
-  const context = new OffscreenCanvas(bitmap.width, bitmap.height).getContext('2d');
-  context.drawImage(bitmap, 0, 0);
-  const { data } = context.getImageData(0, 0, bitmap.width, bitmap.height);
-  let pixelCount = 0;
-  for (let offset = 0; offset < data.length; offset += 4) {
-    if (data[offset + 3] === 255 && Math.max(...data.subarray(offset, offset + 3)) < 60) pixelCount += 1;
-  }
-  return pixelCount;
-}
-
 test('acceptance 8: the XLSX has name, code, unit and price, and no cost', async ({ openApp }) => {
   const file = await shareExport(await openExport(openApp, { format: 'Excel' }));
   const rows = parseSheetRows(file.bytes);
@@ -95,7 +82,9 @@ for (const layout of LAYOUTS) {
     const app = await openExport(openApp, { format: 'Images', layout, contextOptions: { deviceScaleFactor: 2 } });
     const { bytes } = await shareExport(app);
     expect(readPngSize(bytes)).toEqual({ width: 1080, height: 1600 });
-    expect(await app.page.evaluate(countTextPixels, bytes.toString('base64'))).toBeGreaterThan(2500);
+    expect(
+      await app.page.evaluate(countDarkPixels, `data:image/png;base64,${bytes.toString('base64')}`),
+    ).toBeGreaterThan(2500);
   });
 }
 

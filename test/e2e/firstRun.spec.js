@@ -1,5 +1,6 @@
+import bwipjs from 'bwip-js';
 import { expect, test } from './support/fixtures.js';
-import { createPhotoUpload } from './support/images.js';
+import { countDarkPixels, createPhotoUpload } from './support/images.js';
 import { countPdfImages, extractPdfText } from './support/pdf.js';
 
 test('acceptance 1: an offline first run creates a shop and shows the empty-list prompt', async ({ openApp }) => {
@@ -40,6 +41,18 @@ test('a new shop reaches an invoice PDF with its logo, across a restart', async 
     /Asha Stores.*12 Market Road.*27ABCDE1234F1Z5.*INV-0001.*Soap.*Total +₹49\.50/s,
   );
   expect(countPdfImages(pdf.path)).toBe(1);
+});
+
+test('a transparent logo is stored on a white background', async ({ openApp }) => {
+  // bwip-js draws black modules on a transparent background.
+  const buffer = await bwipjs.toBuffer({ bcid: 'qrcode', text: 'logo', scale: 8 });
+  const app = await openApp();
+  await app.tapButtons('Continue without account', 'Logo');
+  await app.uploadFile('Choose from gallery', { name: 'logo.png', mimeType: 'image/png', buffer });
+
+  const storedCount = await app.page.evaluate(countDarkPixels, await app.getByRole('img', 'Logo').getAttribute('src'));
+  const sourceCount = await app.page.evaluate(countDarkPixels, `data:image/png;base64,${buffer.toString('base64')}`);
+  expect(storedCount / sourceCount).toBeCloseTo(1, 1);
 });
 
 test('first-run defaults follow the device region', async ({ openApp }) => {

@@ -7,12 +7,12 @@ import { Text } from '../../components/Text.js';
 import { exportedFile } from '../../documents/exportedFile.js';
 import { priceListImages } from '../../documents/priceList/priceListImages.js';
 import { useDelivery } from '../../hooks/useDelivery.js';
+import { useOffscreenCapture } from '../../hooks/useOffscreenCapture.js';
 import { useLoadPhoto } from '../../hooks/usePrintable.js';
 import { layout } from '../../styles/layout.js';
 import { ListImage } from './image/ListImage.js';
 import { Pager, usePaging } from './Pager.js';
 import { PreviewPane } from './PreviewPane.js';
-import { useImageStudio } from './useImageStudio.js';
 
 const PHOTO_SIDE = 200;
 
@@ -22,7 +22,7 @@ export function ImagesPreview({ described, layoutName }) {
   const { t } = wording;
   const delivery = useDelivery();
   const loadPhoto = useLoadPhoto();
-  const { studio, photograph } = useImageStudio();
+  const { captureHost, captureElement } = useOffscreenCapture();
   const images = useMemo(() => priceListImages(described, layoutName), [described, layoutName]);
   const paging = usePaging(images.length);
   const [sent, setSent] = useState(new Set());
@@ -36,7 +36,7 @@ export function ImagesPreview({ described, layoutName }) {
       photos.set(hash, await loadPhoto(hash, PHOTO_SIDE));
     const photoCount = [shop.logoHash, ...pictured].filter((hash) => photos.get(hash)).length;
     const position = `${index + 1} / ${images.length}`;
-    return photograph((onDrawn) => (
+    return captureElement((onDrawn) => (
       <ListImage {...{ described, layoutName, sections, photos, photoCount, position, onDrawn }} />
     ));
   }
@@ -52,7 +52,7 @@ export function ImagesPreview({ described, layoutName }) {
   return (
     <>
       <View style={styles.stage}>
-        {studio}
+        {captureHost}
         <PreviewPane page={images[paging.index]} make={() => draw(paging.index)}>
           {({ uri }) => <Image source={{ uri }} aria-label={title} resizeMode="contain" style={layout.grow} />}
         </PreviewPane>
