@@ -1,5 +1,7 @@
+import * as Sentry from '@sentry/react-native';
+
 /** Builds the report from an allow-list. An error's message is left out, since it can quote a name or a price. */
-function withoutShopData({
+function scrubEvent({
   event_id,
   timestamp,
   level,
@@ -34,21 +36,20 @@ function withoutShopData({
   };
 }
 
-/** Gives a function that reports a fault in the app. Without a DSN, Sentry is never loaded. */
+/** Returns `reportFault(error)`. Without `dsn`, inline requires leave Sentry unevaluated. */
 export function startCrashReports(dsn) {
   if (!dsn) return () => {};
-  const started = import('@sentry/react-native').then((Sentry) => {
-    Sentry.init({
-      dsn,
-      sendDefaultPii: false,
-      maxBreadcrumbs: 0,
-      sendClientReports: false,
-      enableAutoSessionTracking: false,
-      enableAutoPerformanceTracing: false,
-      enableAppHangTracking: false,
-      beforeSend: withoutShopData,
-    });
-    return Sentry;
+  Sentry.init({
+    dsn,
+    sendDefaultPii: false,
+    maxBreadcrumbs: 0,
+    sendClientReports: false,
+    enableAutoSessionTracking: false,
+    enableAutoPerformanceTracing: false,
+    enableAppHangTracking: false,
+    beforeSend: scrubEvent,
   });
-  return (error) => void started.then((Sentry) => Sentry.captureException(error));
+  return (error) => {
+    Sentry.captureException(error);
+  };
 }

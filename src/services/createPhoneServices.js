@@ -4,7 +4,6 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { Linking } from 'react-native';
 import { createApiClient } from './apiClient.js';
 import { createReconnectWatch } from './connectivity.js';
-import { startCrashReports } from './crashReports.js';
 import { haptics } from './haptics.js';
 import { createImages } from './images.js';
 import { localFiles as phoneFiles } from './localFiles.js';
@@ -17,10 +16,10 @@ import { preferences, session } from './smallStores.js';
 import { createSpreadsheetPicker } from './spreadsheetPicker.js';
 
 /** Everything that the app takes from the phone and the network. */
-export function createPhoneServices({ apiUrl, sentryDsn, databaseName = 'rateleaf.db', localFiles = phoneFiles }) {
+export function createPhoneServices({ apiUrl, reportFault, databaseName = 'rateleaf.db', localFiles = phoneFiles }) {
   const [{ languageCode, regionCode, currencyCode, decimalSeparator }] = getLocales();
   return {
-    reportFault: startCrashReports(sentryDsn),
+    reportFault,
     now: () => Date.now(),
     newId: () => randomUUID(),
     region: { languageCode, regionCode, currencyCode },
