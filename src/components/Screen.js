@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../styles/layout.js';
 import { palette } from '../styles/tokens.js';
 import { Footer } from './Footer.js';
+import { FormScrollView } from './FormScrollView.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
 /** A header, a body that scrolls if asked, and a pinned footer. A tab has no back button and sits above the tab bar. */
@@ -31,9 +32,7 @@ export function Screen({
       )}
       <View style={styles.page}>
         {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.cards, layout.readable]}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={[layout.cards, layout.readable]}>{children}</FormScrollView>
         ) : (
           <View style={[layout.grow, !isWide && layout.readable]}>{children}</View>
         )}

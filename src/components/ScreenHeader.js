@@ -11,7 +11,7 @@ export function ScreenHeader({ title, subtitle, onBack, onClose, actions }) {
   const { top } = useSafeAreaInsets();
   const isTopLevel = !onBack && !onClose;
   return (
-    <View style={[styles.header, isTopLevel && styles.topLevel, { paddingTop: top + 4 }]}>
+    <View style={[styles.header, isTopLevel && styles.topLevel, { paddingTop: top + (isTopLevel ? 12 : 4) }]}>
       {onBack && <IconButton icon="arrow-back" label={t('common.back')} color={palette.ink} onPress={onBack} />}
       {onClose && <IconButton icon="close" label={t('common.close')} color={palette.ink} onPress={onClose} />}
       <View style={[layout.grow, styles.titles]}>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '../styles/layout.js';
 import { radius, space } from '../styles/tokens.js';
 import { Footer } from './Footer.js';
+import { FormScrollView } from './FormScrollView.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
 import { Text } from './Text.js';
@@ -25,13 +26,7 @@ export function Sheet({ title, footer, holdsList = false, onClose, children }) {
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
-      {holdsList ? (
-        children
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      )}
+      {holdsList ? children : <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>}
       {footer && <Footer>{footer}</Footer>}
       <View style={{ height: bottom }} />
     </Overlay>

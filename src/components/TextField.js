@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { palette, TOUCH_TARGET } from '../styles/tokens.js';
 import { fieldBox, FieldFrame } from './FieldFrame.js';
+import { useScrollToInput } from './FormScrollView.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -22,6 +23,7 @@ const KINDS = {
 
 /** `kind` picks the keyboard. A field with no visible `label` needs an `aria-label`. */
 export function TextField({
+  ref,
   label,
   isRequired,
   error,
@@ -40,6 +42,13 @@ export function TextField({
 }) {
   const { fontFamily, fontSize } = useTheme().typeface.variants.body;
   const [isFocused, setFocused] = useState(false);
+  const inputRef = useRef(null);
+  const scrollToInput = useScrollToInput();
+  useImperativeHandle(ref, () => ({
+    focus: () => inputRef.current.focus(),
+    blur: () => inputRef.current.blur(),
+    scrollIntoView: () => scrollToInput?.(inputRef.current),
+  }));
   return (
     <FieldFrame {...{ label, isRequired, error, warning, hint, grow }}>
       <View
@@ -54,6 +63,7 @@ export function TextField({
         {icon && <Icon name={icon} size={20} color={palette.muted} />}
         {prefix && <Text colour="muted">{prefix}</Text>}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(error)}
           enterKeyHint="next"

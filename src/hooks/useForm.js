@@ -36,11 +36,16 @@ export function useForm(initialValues, read) {
     else inputs.get(name).blur();
   }
 
-  /** Focus brings a field and its message into view. A fault with no field to focus is said in a toast. */
-  function pointTo(errors) {
+  /** Focuses the first invalid field, or shows its error in a toast if the field has no input. */
+  function showFirstError(errors) {
     const name = [...Object.keys(typed), ...Object.keys(errors)].find((candidate) => errors[candidate]);
-    if (inputs.get(name)) inputs.get(name).focus();
-    else showToast(t(errors[name].code, errors[name].params), { isError: true });
+    const input = inputs.get(name);
+    if (input) {
+      input.focus();
+      input.scrollIntoView();
+    } else {
+      showToast(t(errors[name].code, errors[name].params), { isError: true });
+    }
   }
 
   /** Gives a press handler. `save(values, changed)` runs only when every field reads; a refusal shows at its field. */
@@ -48,7 +53,7 @@ export function useForm(initialValues, read) {
     attempt(async () => {
       if (Object.keys(reading.errors).length > 0) {
         formik.setStatus({ wasSubmitted: true });
-        return pointTo(reading.errors);
+        return showFirstError(reading.errors);
       }
       try {
         return await save(reading.values, changedFields(asOpened, reading.values));
@@ -56,7 +61,7 @@ export function useForm(initialValues, read) {
         const { field, code, params } = error;
         if (!(field in typed)) throw error;
         formik.setStatus({ wasSubmitted: true, refusal: { field, code, params, typed: typed[field] } });
-        return pointTo({ [field]: error });
+        return showFirstError({ [field]: error });
       }
     });
 

@@ -1,8 +1,8 @@
-import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { DayField } from '../../components/DayField.js';
 import { Footer } from '../../components/Footer.js';
+import { FormScrollView } from '../../components/FormScrollView.js';
 import { TextField } from '../../components/TextField.js';
 import { useWording } from '../../hooks/useWording.js';
 import { layout } from '../../styles/layout.js';
@@ -15,7 +15,7 @@ export function Checkout({ form, lines, onPick, onIssue }) {
   const issueLabel = form.totals ? `${t('invoice.issue')} · ${money(form.totals.total)}` : t('invoice.issue');
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.cards}>
+      <FormScrollView contentContainerStyle={layout.cards}>
         <CustomerCard form={form} />
         <LinesCard form={form} lines={lines} onPick={onPick} />
         <TotalsCard form={form} />
@@ -23,7 +23,7 @@ export function Checkout({ form, lines, onPick, onIssue }) {
           <DayField {...form.choice('date')} label={t('invoice.date')} />
           <TextField {...form.field('notes')} kind="paragraph" label={t('invoice.notes')} />
         </Card>
-      </ScrollView>
+      </FormScrollView>
       <Footer>
         <Button kind="go" label={issueLabel} onPress={onIssue} />
       </Footer>

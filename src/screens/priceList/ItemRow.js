@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 8,
   },
-  identity: { flexGrow: 1, flexBasis: 96 },
+  identity: { flexGrow: 1, flexBasis: 124 },
   prices: { maxWidth: '100%' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 4 },
 });

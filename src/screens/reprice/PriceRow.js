@@ -9,19 +9,22 @@ import { layout } from '../../styles/layout.js';
 import { palette, space } from '../../styles/tokens.js';
 
 export const PriceRow = memo(function PriceRow({ item, edit, inputs, onType, onNext }) {
-  const { t, money, symbol, priceTag } = useWording();
+  const { t, money, symbol, priceBasis, priceTag } = useWording();
   const { typing } = useServices();
-  const { description, perUnit, offer } = priceTag(item, useToday());
+  const { description, offer } = priceTag(item, useToday());
   const { concern, isChange, price } = edit ?? {};
-  const prices = [item.sellPrice, isChange ? price : undefined].filter((minor) => minor !== undefined);
 
   return (
     <View style={[styles.row, isChange && styles.changed]}>
       <View style={layout.row}>
         <View style={layout.grow}>
           <Text variant="strong">{item.name}</Text>
-          <Text variant="secondary" colour="slate" figures>
-            {[description, prices.map(money).join(' → ') + perUnit, offer].filter(Boolean).join(' · ')}
+          <Text variant="secondary" colour="slate">
+            {[description, priceBasis(item.unit), offer].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="secondary" figures>
+            {money(item.sellPrice)}
+            {isChange && price !== undefined && ` → ${money(price)}`}
           </Text>
         </View>
         {/* Keyed, so that a recycled row cannot carry the cursor over to another item. */}
