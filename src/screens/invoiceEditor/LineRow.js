@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     marginRight: -12,
   },
-  identity: { flexGrow: 1, flexBasis: 110 },
+  identity: { flexGrow: 1, flexBasis: 136 },
   together: { flexDirection: 'row', alignItems: 'center' },
   controls: { rowGap: 8 },
   stepper: { borderRadius: 24, backgroundColor: palette.fill },

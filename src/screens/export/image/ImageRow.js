@@ -4,11 +4,11 @@ import { palette } from '../../../styles/tokens.js';
 import { ImagePrice } from './ImagePrice.js';
 import { ImageText, px } from './ImageText.js';
 
-export function ImageRow({ described, items: [item], renderPhoto }) {
+export function ImageRow({ described, items: [item], hasPhotoColumn, renderPhoto }) {
   const entry = described.entryOf(item);
   return (
     <View style={styles.row}>
-      {renderPhoto(item.photoHash, styles.photo, 'cover')}
+      {hasPhotoColumn && <View style={styles.photo}>{renderPhoto(item.photoHash, styles.photo, 'cover')}</View>}
       <ImageText style={styles.name}>
         {`${entry.name}  `}
         <ImageText colour="slate">{joinFacts(entry.description, entry.ownerFacts)}</ImageText>

@@ -15,6 +15,7 @@ export function ListImage({ described, layoutName, sections, photos, photoCount,
   const { shop, title, date, wording } = described;
   const awaited = useRef({ layout: true, photos: photoCount });
   const Block = BLOCKS[layoutName];
+  const hasPhotoColumn = sections.some(({ blocks }) => blocks.some(({ items }) => photos.get(items[0].photoHash)));
 
   function settle(arrived) {
     Object.assign(awaited.current, arrived);
@@ -56,7 +57,7 @@ export function ListImage({ described, layoutName, sections, photos, photoCount,
             </View>
           )}
           {blocks.map(({ items }) => (
-            <Block key={items[0].id} {...{ described, items, colour, renderPhoto }} />
+            <Block key={items[0].id} {...{ described, items, colour, hasPhotoColumn, renderPhoto }} />
           ))}
         </View>
       ))}
