@@ -24,7 +24,7 @@ const defineProject = (platform) => ({
         configFile: false,
         presets: ['babel-preset-expo'],
         plugins: ['@babel/plugin-transform-dynamic-import'],
-        caller: { name: 'metro', bundler: 'metro', platform },
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
       },
     ],
   },

@@ -1,6 +1,9 @@
 import { codeSpellings } from './codes.js';
 import { foldText } from './text.js';
 
+// Precedes each code in a search entry, so one substring test is a prefix test. Folded text never contains it.
+const CODE_DELIMITER = '\n';
+
 export const searchWords = (query) => foldText(query).split(' ').filter(Boolean);
 
 /** What an item is found by. The description also goes in without spaces, so that "500g" finds "500 g". */
@@ -9,22 +12,18 @@ export function searchEntry(item, descriptionLine) {
   return {
     item,
     text: [foldText(item.name), measure, measure.replaceAll(' ', '')].join(' '),
-    codes: codeSpellings(item.code).map(foldText),
+    codes: codeSpellings(item.code)
+      .map((code) => CODE_DELIMITER + foldText(code))
+      .join(''),
   };
 }
 
 /** The items whose name and description hold every word of `query`, or whose code starts with it. */
 export function searchItems(entries, query) {
   const words = searchWords(query);
-  const codeStart = words.join(' ');
-  const found = [];
-  for (const { item, text, codes } of entries) {
-    let matches = true;
-    for (const word of words) matches &&= text.includes(word);
-    for (const code of codes) matches ||= code.startsWith(codeStart);
-    if (matches) found.push(item);
-  }
-  return found;
+  const codePrefix = CODE_DELIMITER + words.join(' ');
+  const matchesQuery = ({ text, codes }) => words.every((word) => text.includes(word)) || codes.includes(codePrefix);
+  return entries.filter(matchesQuery).map((entry) => entry.item);
 }
 
 const phoneDigits = (phone) => foldText(phone ?? '').replace(/\D/g, '');

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { typefaceOf } from '../locales/switchLanguage.js';
-import { paperLook } from '../styles/paperLook.js';
+import { createPaperTheme } from '../styles/createPaperTheme.js';
 import { palette } from '../styles/tokens.js';
 
 /**
@@ -12,9 +12,11 @@ import { palette } from '../styles/tokens.js';
  */
 export function AppSurface({ children }) {
   const { language } = useTranslation().i18n;
-  const look = useMemo(() => paperLook(typefaceOf(language)), [language]);
+  // Paper's default theme. Its Babel plugin cannot map an MD3LightTheme import, which would load every component.
+  const baseTheme = useTheme();
+  const theme = useMemo(() => createPaperTheme(baseTheme, typefaceOf(language)), [baseTheme, language]);
   return (
-    <ThemeProvider theme={look}>
+    <ThemeProvider theme={theme}>
       <KeyboardAvoidingView behavior="padding" style={styles.surface}>
         <View style={styles.surface}>{children}</View>
       </KeyboardAvoidingView>

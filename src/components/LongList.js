@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 const FIRST_ROWS = 60;
+// Rows within this many points of the viewport are rendered, and each search key re-renders all of them.
+const DRAW_DISTANCE = 250;
 const NO_ANCHORING = { disabled: true };
 
 /**
@@ -26,6 +28,7 @@ export function LongList({ rows, viewKey, isHeader, onEndReached, ...props }) {
     <FlashList
       ref={list}
       data={data}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={idOf}
       getItemType={isHeader && ((row) => (isHeader(row) ? 'header' : 'row'))}
       stickyHeaderIndices={headers}

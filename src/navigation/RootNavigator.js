@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAutomaticBackup } from '../hooks/useAutomaticBackup.js';
 import { useServices } from '../hooks/useServices.js';
 import { selectBackup } from '../store/backupSlice.js';
+import { preloadSchemas } from '../store/commit.js';
 import { sweepPhotos } from '../store/photoThunks.js';
 import { layout } from '../styles/layout.js';
 import { palette } from '../styles/tokens.js';
@@ -23,7 +24,7 @@ export function RootNavigator() {
 
   useAutomaticBackup();
   useEffect(() => {
-    dispatch(sweepPhotos()).catch(reportFault);
+    dispatch(sweepPhotos()).then(preloadSchemas).catch(reportFault);
   }, [dispatch, reportFault]);
   // Sign-in opens on top, so that whatever was being typed is still there afterwards.
   useEffect(() => {

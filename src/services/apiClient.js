@@ -1,5 +1,6 @@
 import { RuleError } from '@rateleaf/core/RuleError.js';
-import axios from 'axios';
+// Metro defers a named import until first use, but evaluates a default import at launch.
+import { create as createAxios } from 'axios';
 
 const TIMEOUT_MS = 15_000;
 const EXPLAINED_REASONS = [
@@ -29,7 +30,7 @@ export function createApiClient(baseURL, options) {
   /** `isOurs` tells our server's answer from a Wi-Fi sign-in page that answers everything with 200. */
   async function call(request, isOurs) {
     if (!baseURL) throw new ApiError('no_server');
-    http ??= axios.create({ baseURL, timeout: TIMEOUT_MS, allowAbsoluteUrls: false, validateStatus: null, ...options });
+    http ??= createAxios({ baseURL, timeout: TIMEOUT_MS, allowAbsoluteUrls: false, validateStatus: null, ...options });
     const response = await http.request(request).catch(() => null);
     if (response?.status >= 400) {
       throw new ApiError(response.data?.error ?? `HTTP ${response.status}`, {

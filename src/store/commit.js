@@ -39,6 +39,9 @@ export const commit =
     return { ...result, changes };
   };
 
+/** Evaluates zod ahead of time. With inline requires, the first commit would otherwise pay for it. */
+export const preloadSchemas = () => import('@rateleaf/core/schemas.js');
+
 /** A thunk that only reads. */
 export const lookUp =
   (work) =>

@@ -6,7 +6,7 @@ import { countPdfImages, extractPdfText } from './support/pdf.js';
 test('acceptance 1: an offline first run creates a shop and shows the empty-list prompt', async ({ openApp }) => {
   const app = await openApp();
   await app.getButton('Continue without account').waitFor();
-  await app.page.waitForLoadState('networkidle');
+  await expect(app.page.locator('img')).toHaveJSProperty('complete', true);
   await app.page.context().setOffline(true);
 
   await app.tapButtons('Continue without account');

@@ -1,4 +1,4 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { palette } from './tokens.js';
 
 const accent = (name, ink, tint) => {
@@ -12,13 +12,13 @@ const accent = (name, ink, tint) => {
 };
 
 /** React Native Paper's theme, with every Material colour replaced by ours. */
-export const paperLook = (typeface) => ({
-  ...MD3LightTheme,
+export const createPaperTheme = (baseTheme, typeface) => ({
+  ...baseTheme,
   roundness: 3,
   typeface,
   fonts: configureFonts({ config: { fontFamily: typeface.variants.body.fontFamily } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...baseTheme.colors,
     ...accent('primary', palette.blue, palette.blueTint),
     ...accent('secondary', palette.slate, palette.fill),
     ...accent('tertiary', palette.green, palette.greenTint),
