@@ -8,6 +8,9 @@ import { useToday, useWording } from '../../hooks/useWording.js';
 import { layout } from '../../styles/layout.js';
 import { palette, space } from '../../styles/tokens.js';
 
+// A longer price would wrap in the middle of the number on a 360-point screen.
+const MAX_FULL_SIZE_PRICE_LENGTH = 13;
+
 /** Its size does not change when tapped, so the next card stays under the thumb. */
 export const PickerCard = memo(function PickerCard({ item, colour, line, lines }) {
   const { t, priceTag, quantity } = useWording();
@@ -24,7 +27,7 @@ export const PickerCard = memo(function PickerCard({ item, colour, line, lines }
         <Text variant="hint" colour="slate" style={styles.facts}>
           {[description, offer].filter(Boolean).join(' · ')}
         </Text>
-        <Text variant="strong" colour="blue" figures>
+        <Text variant={price.length > MAX_FULL_SIZE_PRICE_LENGTH ? 'tag' : 'strong'} colour="blue" figures>
           {price}
           <Text variant="hint" colour="slate">
             {perUnit}
