@@ -149,6 +149,23 @@ test('without a share target the file is saved with a toast', async ({ openApp }
   await expect(app.getText('No app here can share it, so it was saved as Retail.xlsx')).toBeVisible();
 });
 
+test('a cancelled export produces no file', async ({ openApp }) => {
+  const app = await openExport(openApp, { format: 'PDF' });
+  const fileNames = [];
+  app.page.on('download', (download) => fileNames.push(download.suggestedFilename()));
+  await app.page.route('**/pdf', async (route) => {
+    await app.tapButtons('Cancel');
+    await route.continue();
+  });
+  await Promise.all([app.page.waitForResponse('**/pdf'), app.tapButtons(/^Preview/, 'Save')]);
+
+  // A later export marks the point by which the PDF would have been saved.
+  await app.tapButtons('Back');
+  await app.selectOption('Excel');
+  await shareExport(app);
+  expect(fileNames).toEqual(['Retail.xlsx']);
+});
+
 test('a failed export can be retried', async ({ openApp }) => {
   const app = await openExport(openApp, { format: 'PDF', expectedErrors: /ERR_FAILED/ });
   await app.page.route('**/pdf', (route) => route.abort(), { times: 1 });
