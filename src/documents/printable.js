@@ -8,10 +8,11 @@ const PHOTO_SLOT = /data-photo="(\w+):(\d+)"/g;
 
 export const photoTag = (hash, longSide) => hash && html`<img alt="" data-photo="${hash}:${longSide}" />`;
 
+// Inter's cv05 feature gives "l" a tail, so that "1 l" cannot be read as "11".
 const BASE_CSS = `
   @page { size: A4; margin: ${A4_POINTS.margin}pt; }
   * { box-sizing: border-box; margin: 0; min-width: 0; }
-  body { font: 13px/${LEADING} latin, devanagari, sans-serif; font-variant-ligatures: no-contextual; color: ${palette.ink};
+  body { font: 13px/${LEADING} latin, devanagari, sans-serif; font-variant-ligatures: no-contextual; font-feature-settings: 'cv05'; color: ${palette.ink};
     overflow-wrap: anywhere; -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   .page { position: relative; width: ${PAGE.width}px; }
   .page + .page { break-before: page; page-break-before: always; }

@@ -103,6 +103,13 @@ test('the image preview tracks which images were shared', async ({ openApp }) =>
   await expect(app.getText('1 of 2 sent')).toBeVisible();
 });
 
+test('the preview advances to the next image after sharing', async ({ openApp }) => {
+  const app = await openExport(openApp, { format: 'Images', items: createItems(41) });
+  await shareExport(app);
+  await expect(app.getText('2 / 2')).toBeVisible();
+  await expect(app.getByRole('img', 'Retail')).toBeVisible();
+});
+
 test('a PDF of 1,000 items has every photo and is under 15 MB', async ({ openApp }) => {
   test.slow();
   const photos = {};

@@ -14,12 +14,16 @@ const CSS = `
   .rate i { flex: 1 0 8px; margin: 0 6px 5px; border-bottom: 1px dotted ${palette.muted}; }
   .rate .right { flex: none; max-width: 60%; }`;
 
+/** Puts a no-break space after each number, so that "200 g" never wraps. */
+const attachUnits = (text) => text.replace(/(\d) /g, '$1\u00a0');
+
 /** A menu of names and prices, with the sizes of one product under its name. */
 export function rateLayout({ entryOf }) {
   function line(item, isOnlySize, width) {
     const { name, description, price, perUnit, earlier, offer, ownerFacts } = entryOf(item);
     const priceWidth = Math.min(textWidth(price, FONT_SIZE) + textWidth(perUnit, 11) + 1, (width - INSETS) * 0.6);
-    const label = isOnlySize ? `${name} ${description}` : description;
+    const measure = attachUnits(description);
+    const label = isOnlySize ? `${name} ${measure}` : measure;
     const priceHeight =
       textWidth(price + perUnit, FONT_SIZE) > width / 2 ? textHeight(price + perUnit, FONT_SIZE, priceWidth) : 21;
     return {
@@ -27,7 +31,7 @@ export function rateLayout({ entryOf }) {
         Math.max(textHeight(label, FONT_SIZE, width - INSETS - priceWidth), priceHeight) +
         textHeight(joinFacts(earlier, offer, ownerFacts), 11, width - INSETS),
       markup: html`<div class="rate ${!isOnlySize && 'size'}">
-          <span>${isOnlySize && html`<b>${name}</b> `}${description}</span><i></i>
+          <span>${isOnlySize && html`<b>${name}</b> `}${measure}</span><i></i>
           <span class="right"><b>${price}</b><span class="fine">${perUnit}</span></span>
         </div>
         <p class="fine right">${ownerFacts} <s>${earlier}</s> <b class="offer">${offer}</b></p>`,
