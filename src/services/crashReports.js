@@ -1,38 +1,30 @@
 import * as Sentry from '@sentry/react-native';
 
-/** Builds the report from an allow-list. An error's message is left out, since it can quote a name or a price. */
-function scrubEvent({
-  event_id,
-  timestamp,
-  level,
-  platform,
-  release,
-  dist,
-  environment,
-  sdk,
-  debug_meta,
-  exception,
-  contexts,
-}) {
+const ALLOWED_EVENT_FIELDS = [
+  'event_id',
+  'timestamp',
+  'level',
+  'platform',
+  'release',
+  'dist',
+  'environment',
+  'sdk',
+  'debug_meta',
+];
+
+/** Rebuilds `event` from an allowlist. Exception messages are omitted, because they can contain a name or a price. */
+function scrubEvent(event) {
+  const { exception, contexts } = event;
   if (!exception?.values) return null;
   const values = exception.values.map(({ type, stacktrace, mechanism }) => ({
     type,
     stacktrace,
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
   }));
-  const phone = { os: contexts?.os, device: { model: contexts?.device?.model } };
   return {
-    event_id,
-    timestamp,
-    level,
-    platform,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
+    ...Object.fromEntries(ALLOWED_EVENT_FIELDS.map((field) => [field, event[field]])),
     exception: { values },
-    contexts: phone,
+    contexts: { os: contexts?.os, device: { model: contexts?.device?.model } },
   };
 }
 
