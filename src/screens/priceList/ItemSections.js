@@ -12,7 +12,7 @@ const isSection = (row) => 'items' in row;
 const NONE = [];
 
 export function ItemSections({ listId, browser, isComplete, selection, showsCost }) {
-  const { sections, viewKey, query } = browser;
+  const { sections, viewKey, query, colourOf } = browser;
   const navigation = useNavigation();
   const repeatedCodes = useLookUp(lookUpRepeatedCodes, isComplete ? [listId] : null, 'Item');
   const [collapsedIds, setCollapsedIds] = useState(NONE);
@@ -44,7 +44,7 @@ export function ItemSections({ listId, browser, isComplete, selection, showsCost
     ) : (
       <ItemRow
         item={row}
-        colour={browser.colourOf(row)}
+        colour={colourOf(row)}
         showsCost={showsCost}
         sharesCode={Boolean(repeatedCodes?.has(codeKey(row.code)))}
         isSelected={selection.ids?.has(row.id)}
