@@ -14,7 +14,7 @@ export function useGalleryPhoto() {
   const { images } = useServices();
   const { captureHost, captureElement } = useOffscreenCapture();
 
-  async function compositeOnWhite({ uri, width, height }) {
+  async function flattenAlphaChannel({ uri, width, height }) {
     const scale = Math.min(LIMITS.photoLongSide / Math.max(width, height), 1) / PixelRatio.get();
     const capture = await captureElement((onReady, onError) => (
       <View style={{ backgroundColor: palette.card }}>
@@ -33,7 +33,7 @@ export function useGalleryPhoto() {
   async function pickPhoto() {
     const asset = await images.pickFromGallery();
     if (!asset) return null;
-    return ALPHA_MIME_TYPES.includes(asset.mimeType) && asset.width > 0 ? compositeOnWhite(asset) : asset.uri;
+    return ALPHA_MIME_TYPES.includes(asset.mimeType) && asset.width > 0 ? flattenAlphaChannel(asset) : asset.uri;
   }
 
   return { captureHost, pickPhoto };

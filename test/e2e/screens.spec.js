@@ -21,7 +21,7 @@ const VIEWS = outputDirectory
       ['phone', 'en'],
     ];
 
-function shopWithExtremes(language) {
+function createSeedWithMaxValues(language) {
   const seed = sampleShop(Date.now(), { language });
   const name = 'A very long name for a gift hamper of saffron, almonds, cashews and pistachios XL'.slice(
     0,
@@ -54,7 +54,7 @@ for (const [size, language] of VIEWS) {
   for (const part of ['firstRun', 'lists', 'files', 'invoices']) {
     test(`every screen is accessible and unclipped: ${part}, ${size}, ${language}`, async ({ openApp, server }) => {
       test.slow();
-      const seed = part === 'firstRun' ? undefined : shopWithExtremes(language);
+      const seed = part === 'firstRun' ? undefined : createSeedWithMaxValues(language);
       const app = await openApp({ seed, settings: { apiUrl: server.url }, contextOptions: { viewport: SIZES[size] } });
       const { page } = app;
       let screenCount = 0;

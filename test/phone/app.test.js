@@ -43,11 +43,11 @@ function renderSeededApp(serviceOverrides) {
 async function injectSqlFailure(methodName) {
   const connection = await openSqliteConnection();
   const failure = { pattern: null };
-  async function runOrFail(query, params) {
+  async function executeQuery(query, params) {
     if (failure.pattern?.test(query)) throw new Error('disk I/O error');
     return connection[methodName](query, params);
   }
-  openDatabaseAsync.mockResolvedValueOnce({ ...connection, [methodName]: runOrFail });
+  openDatabaseAsync.mockResolvedValueOnce({ ...connection, [methodName]: executeQuery });
   return failure;
 }
 

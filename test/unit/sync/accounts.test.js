@@ -7,7 +7,7 @@ import { changeShop } from '../../../src/store/shopThunks.js';
 import { restoreBackup, syncOnce } from '../../../src/store/syncThunks.js';
 import { TestDevice } from '../../support/TestDevice.js';
 import { dropMessagesTo } from '../../support/testNetwork.js';
-import { createDevicePair, EMAIL, syncInOrder } from './devicePair.js';
+import { createDevicePair, EMAIL, syncDevices } from './devicePair.js';
 
 const getScheduler = (device) => device.dispatch((dispatch, getState, { scheduler }) => scheduler);
 
@@ -16,7 +16,7 @@ test('data created without an account is merged at sign-in', async () => {
   const newDevice = await TestDevice.createWithShop({ backend });
   await newDevice.addItem({ name: 'Salt' });
   await newDevice.signIn(EMAIL);
-  await syncInOrder(newDevice, deviceA);
+  await syncDevices(newDevice, deviceA);
   assert.deepEqual(await deviceA.readSortedValues('Item', 'name'), ['Salt', 'Soap']);
 });
 

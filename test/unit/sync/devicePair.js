@@ -17,6 +17,6 @@ export async function createDevicePair() {
   return { backend, deviceA, deviceB, item };
 }
 
-export async function syncInOrder(...devices) {
+export async function syncDevices(...devices) {
   for (const device of devices) await device.runSync();
 }

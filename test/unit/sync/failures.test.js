@@ -6,7 +6,7 @@ import { lookUp } from '../../../src/store/commit.js';
 import { keepPhoto } from '../../../src/store/photoThunks.js';
 import { lookUpBacklog, syncOnce } from '../../../src/store/syncThunks.js';
 import { dropMessagesTo } from '../../support/testNetwork.js';
-import { createDevicePair, syncInOrder } from './devicePair.js';
+import { createDevicePair, syncDevices } from './devicePair.js';
 
 test('a network failure sets status offline and keeps the queue', async () => {
   const { deviceA } = await createDevicePair();
@@ -40,7 +40,7 @@ test('a rejected record does not block the rest of its batch', async () => {
   await deviceA.dispatch(lookUp((sql) => putRecords(sql, 'Item', [invalidItem])));
   await deviceA.addItem({ name: 'Salt' });
 
-  await syncInOrder(deviceA, deviceB);
+  await syncDevices(deviceA, deviceB);
 
   assert.deepEqual(await deviceB.readSortedValues('Item', 'name'), ['Salt', 'Soap']);
   assert.equal((await deviceA.dispatch(lookUpBacklog())).refusals[0].record.name, 'Invalid');

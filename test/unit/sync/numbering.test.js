@@ -5,13 +5,13 @@ import { chooseOwnSeries, lookUpNextNumber, takeOverSeries } from '../../../src/
 import { changeShop } from '../../../src/store/shopThunks.js';
 import { syncOnce } from '../../../src/store/syncThunks.js';
 import { dropMessagesTo } from '../../support/testNetwork.js';
-import { createDevicePair, syncInOrder } from './devicePair.js';
+import { createDevicePair, syncDevices } from './devicePair.js';
 
 async function createPairAfterInvoice7() {
   const { deviceA, deviceB } = await createDevicePair();
   await deviceA.dispatch(changeShop({ nextInvoiceNo: 7 }));
   await deviceA.issueInvoice();
-  await syncInOrder(deviceA, deviceB);
+  await syncDevices(deviceA, deviceB);
   return { deviceA, deviceB };
 }
 
@@ -21,7 +21,7 @@ test('a push with a lost response results in one invoice', async () => {
   deviceA.network.onResponse = dropMessagesTo('/sync/push');
   assert.equal(await deviceA.dispatch(syncOnce()), false);
   deviceA.network.onResponse = null;
-  await syncInOrder(deviceA, deviceB);
+  await syncDevices(deviceA, deviceB);
   assert.deepEqual(await deviceB.readSortedValues('Invoice', 'number'), ['INV-0001']);
 });
 
@@ -35,7 +35,7 @@ test('two offline devices issue different numbers', async () => {
   await deviceB.dispatch(chooseOwnSeries());
   await deviceA.issueInvoice();
   await deviceB.issueInvoice();
-  await syncInOrder(deviceA, deviceB, deviceA);
+  await syncDevices(deviceA, deviceB, deviceA);
   assert.deepEqual(await deviceA.readSortedValues('Invoice', 'number'), ['INV-0007', 'INV-0008', 'INV-B-0001']);
 });
 
@@ -48,7 +48,7 @@ test('a replacement device continues with the next number', async () => {
 test('a replaced device loses the main series after sync', async () => {
   const { deviceA, deviceB } = await createPairAfterInvoice7();
   await deviceB.dispatch(takeOverSeries());
-  await syncInOrder(deviceB, deviceA);
+  await syncDevices(deviceB, deviceA);
   assert.equal(await deviceA.dispatch(lookUpNextNumber()), null);
 });
 
@@ -57,7 +57,7 @@ test('invoices with a duplicate number are both kept and flagged', async () => {
   await deviceB.dispatch(takeOverSeries());
   await deviceA.issueInvoice();
   await deviceB.issueInvoice();
-  await syncInOrder(deviceA, deviceB);
+  await syncDevices(deviceA, deviceB);
   const { invoices } = await deviceB.dispatch(lookUpInvoices('INV-0008', null, 10));
   const flags = invoices.map((invoice) => Boolean(invoice.sharesNumber));
   assert.deepEqual(flags, [true, true]);
@@ -67,12 +67,12 @@ test('a stale draft cannot overwrite the issued invoice', async () => {
   const { deviceA, deviceB } = await createDevicePair();
   const draft = deviceA.buildDraft();
   await deviceA.dispatch(saveDraft(draft, {}));
-  await syncInOrder(deviceA, deviceB);
+  await syncDevices(deviceA, deviceB);
   const invoice = await deviceA.issueInvoice(draft);
   deviceB.time += 60_000;
   await deviceB.dispatch(saveDraft(draft, { notes: 'Stale edit' }));
 
-  await syncInOrder(deviceA, deviceB, deviceA);
+  await syncDevices(deviceA, deviceB, deviceA);
 
   assert.equal((await deviceA.readRecord('Invoice', invoice.id)).status, 'issued');
 });

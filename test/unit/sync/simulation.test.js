@@ -11,7 +11,7 @@ import { chooseOwnSeries } from '../../../src/store/numberingThunks.js';
 import { syncOnce } from '../../../src/store/syncThunks.js';
 import { TestDevice } from '../../support/TestDevice.js';
 import { createTestBackend, dropMessagesTo } from '../../support/testNetwork.js';
-import { syncInOrder } from './devicePair.js';
+import { syncDevices } from './devicePair.js';
 
 const HISTORY_COUNT = Number(process.env.SYNC_HISTORIES ?? 200);
 
@@ -20,7 +20,7 @@ async function pickRecord(device, type, seed, status) {
   return records[seed % records.length];
 }
 
-async function syncWithHook(device, hookName, hook) {
+async function runSyncWithHook(device, hookName, hook) {
   device.network[hookName] = hook;
   await device.dispatch(syncOnce());
   device.network[hookName] = null;
@@ -63,12 +63,12 @@ const OPERATIONS = {
   },
   restartApp: ({ device }) => device.restartApp(),
   runSync: ({ device }) => device.runSync(),
-  dropPushRequest: ({ device }) => syncWithHook(device, 'onRequest', dropMessagesTo('/sync/push')),
-  dropPushResponse: ({ device }) => syncWithHook(device, 'onResponse', dropMessagesTo('/sync/push')),
-  dropPullResponse: ({ device }) => syncWithHook(device, 'onResponse', dropMessagesTo('/sync/pull')),
+  dropPushRequest: ({ device }) => runSyncWithHook(device, 'onRequest', dropMessagesTo('/sync/push')),
+  dropPushResponse: ({ device }) => runSyncWithHook(device, 'onResponse', dropMessagesTo('/sync/push')),
+  dropPullResponse: ({ device }) => runSyncWithHook(device, 'onResponse', dropMessagesTo('/sync/pull')),
   editDuringSync(step) {
     let responseCount = 0;
-    return syncWithHook(step.device, 'onResponse', async () => {
+    return runSyncWithHook(step.device, 'onResponse', async () => {
       responseCount += 1;
       if (responseCount <= 2) await editItem(step);
     });
@@ -125,13 +125,13 @@ test(`three devices converge without loss in ${HISTORY_COUNT} histories`, async 
   const property = fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 80, size: 'max' }), async (steps) => {
     const devices = await createDevices(backend);
     const log = { itemVersions: [await devices[0].addItem(), await devices[0].addItem()], issuedInvoices: [] };
-    await syncInOrder(...devices);
+    await syncDevices(...devices);
 
     for (const { deviceIndex, operation, seed } of steps) {
       devices[deviceIndex].time += seed % 3;
       await OPERATIONS[operation]({ device: devices[deviceIndex], seed, log });
     }
-    await syncInOrder(...devices, ...devices);
+    await syncDevices(...devices, ...devices);
 
     await assertConverged(devices, log);
     for (const device of devices) await device.connection.closeAsync();
