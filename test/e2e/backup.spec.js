@@ -125,13 +125,16 @@ test('Delete my data works without an account', async ({ openApp }) => {
 test('a 401 opens sign-in and keeps local data', async ({ openApp }) => {
   const backend = await createStandInBackend();
   const url = await backend.api.listen({ host: '127.0.0.1', port: 0 });
+  let app;
   try {
-    const { app } = await openBackedUpApp(openApp, { ...backend, url }, { expectedErrors: /401/ });
+    app = (await openBackedUpApp(openApp, { ...backend, url }, { expectedErrors: /401/ })).app;
     backend.failWith(401);
     await app.tapButtons('Back up now', 'Keep working without backup');
     await openBadamEditor(app);
     await expect(app.getField('Selling price')).toHaveValue('189.00');
   } finally {
+    // The page goes first: its open connections would delay the close, and its health checks would then fail.
+    await app?.page.context().close();
     await backend.api.close();
   }
 });
