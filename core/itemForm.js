@@ -11,7 +11,7 @@ import {
   refuse,
 } from './fields.js';
 import { LIMITS } from './limits.js';
-import { NO_OFFER } from './pricing.js';
+import { isDiscountAbovePrice, NO_OFFER } from './pricing.js';
 
 const asGiven = (fields) => Object.fromEntries(Object.entries(fields).map(([field, value]) => [field, { value }]));
 const NO_GOODS = asGiven({ weight: null, weightUnit: null, packQty: null, stock: null, mrp: null });
@@ -51,8 +51,9 @@ function offerResults({ discountType, discountValue, offerStart, offerEnd }, typ
   const discount = (discountType === 'percent' ? readPercent : readMoney)(discountValue, { ...typing, required: true });
   return {
     ...asGiven({ discountType, offerStart }),
-    discountValue:
-      discountType === 'amount' && discount.value > sellPrice ? refuse('errors.offerAbovePrice') : discount,
+    discountValue: isDiscountAbovePrice({ discountType, discountValue: discount.value, sellPrice })
+      ? refuse('errors.offerAbovePrice')
+      : discount,
     offerEnd: offerStart && offerEnd && offerEnd < offerStart ? refuse('errors.offerEndsEarly') : { value: offerEnd },
   };
 }

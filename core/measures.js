@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { roundMinor } from './money.js';
+import { joinLabels } from './text.js';
 
 export const UNITS = ['pc', 'kg', 'g', 'l', 'ml', 'm', 'dozen', 'box', 'pack', 'service'];
 export const WEIGHT_UNITS = ['g', 'kg', 'ml', 'l'];
@@ -43,7 +44,7 @@ export function describeMeasure(item, words) {
     packQty && holdsPieces(item.unit)
       ? [weight ? `${packQty} × ${weight}` : words.quantity(packQty, 'pc')]
       : [weight, packQty && words.perPack(packQty)];
-  return [item.size, ...parts].filter(Boolean).join(' · ');
+  return joinLabels(item.size, ...parts);
 }
 
 /** What `priceMinor` comes to per piece and per kg or litre, as `[{priceMinor, unit}]`. */

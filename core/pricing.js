@@ -24,6 +24,9 @@ export function earlierPrice(item, today) {
   return [item.mrp, item.sellPrice].find((earlier) => earlier > price) ?? null;
 }
 
+export const isDiscountAbovePrice = ({ discountType, discountValue, sellPrice }) =>
+  discountType === 'amount' && discountValue > sellPrice;
+
 export const sellsAboveMrp = (item) => item.mrp > 0 && item.sellPrice > item.mrp;
 
 const shareOf = (profit, base) =>

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { numberReader } from './fields.js';
 import { LIMITS } from './limits.js';
 import { roundToStep } from './money.js';
-import { finalPrice, sellsAboveMrp } from './pricing.js';
+import { finalPrice, isDiscountAbovePrice, sellsAboveMrp } from './pricing.js';
 
 /** In minor units; 1 leaves the price unrounded. */
 export const ROUNDING_STEPS = [1, 50, 100, 500, 1000];
@@ -20,9 +20,8 @@ export function shiftPrice(price, { direction, by, size, step = 1 }) {
 /** What is wrong with selling `item` at `sellPrice`, as `{code, blocks}`, or null. */
 export function priceConcern(item, sellPrice, today) {
   if (sellPrice < 0 || sellPrice > LIMITS.priceMinor) return { code: 'errors.priceRange', blocks: true };
-  if (item.discountType === 'amount' && item.discountValue > sellPrice)
-    return { code: 'reprice.belowOffer', blocks: true };
   const repriced = { ...item, sellPrice };
+  if (isDiscountAbovePrice(repriced)) return { code: 'reprice.belowOffer', blocks: true };
   if (finalPrice(repriced, today) < item.costPrice) return { code: 'reprice.belowCost', blocks: false };
   return sellsAboveMrp(repriced) ? { code: 'reprice.aboveMrp', blocks: false } : null;
 }

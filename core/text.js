@@ -16,6 +16,9 @@ export const storableText = (text) => text.replace(PAIR_OR_UNSTORABLE, (match) =
 /** Typed text as it is stored: trimmed, and null when blank. */
 export const cleanText = (text) => storableText(text ?? '').trim() || null;
 
+/** Joins the truthy `labels` with a middle dot. */
+export const joinLabels = (...labels) => labels.filter(Boolean).join(' · ');
+
 /** Counts characters, so that an emoji is one. */
 export const fitsLength = (text, limit) =>
   text.length <= limit || (text.length <= limit * 2 && [...text].length <= limit);

@@ -1,8 +1,9 @@
 import { codeKey } from '../codes.js';
+import { groupBy } from '../groupBy.js';
 import { foldText } from '../text.js';
 import { givesPrice } from './itemChange.js';
 import { measureKey, unitKey } from './measureKey.js';
-import { groupBy, pairLookAlikes } from './pairLookAlikes.js';
+import { pairLookAlikes } from './pairLookAlikes.js';
 import { visitWithProgress } from './progress.js';
 
 // Rows choose in this order, so that one which says less never takes the item of one which says more.

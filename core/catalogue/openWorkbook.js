@@ -1,6 +1,7 @@
 import { read, utils } from 'xlsx';
 import { LIMITS } from '../limits.js';
 import { RuleError } from '../RuleError.js';
+import { assertFileSize } from './assertFileSize.js';
 import { cellConverter } from './cells.js';
 import { readDelimitedText } from './delimitedText.js';
 import { findHeader, HEADER_SEARCH_ROWS } from './findHeader.js';
@@ -102,7 +103,7 @@ function suggestSheet(sheets) {
  * Throws a RuleError for a file that cannot be imported.
  */
 export function openWorkbook(bytes) {
-  if (bytes.byteLength > LIMITS.importBytes) throw refusal('tooLarge', { megabytes: LIMITS.importBytes / 2 ** 20 });
+  assertFileSize(bytes.byteLength);
   const view = ArrayBuffer.isView(bytes) ? bytes : new Uint8Array(bytes);
   const sheets = readSheets(view, LIMITS.importRows + HEADER_SEARCH_ROWS);
   if (sheets.length === 0) throw refusal('empty');

@@ -1,18 +1,10 @@
+import { groupBy } from '../groupBy.js';
+
 // Above this many look-alikes, trying every row against every item would cost more than it is worth.
 const LARGEST_SEARCH = 20;
 
 const ALL_TOGETHER = [() => null, () => null];
 const BY_PRICE = [({ fields, offer }) => offer?.priceBefore ?? fields.sellPrice, ({ sellPrice }) => sellPrice];
-
-export function groupBy(elements, keyOf) {
-  const groups = new Map();
-  for (const element of elements) {
-    const key = keyOf(element);
-    if (groups.has(key)) groups.get(key).push(element);
-    else groups.set(key, [element]);
-  }
-  return groups;
-}
 
 const pairInOrder = (entries, items) =>
   entries.slice(0, items.length).map((entry, position) => [items[position], entry]);

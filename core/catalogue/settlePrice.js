@@ -1,7 +1,4 @@
-import { finalPrice, NO_OFFER, offerState } from '../pricing.js';
-
-const exceedsPrice = ({ discountType, discountValue, sellPrice }) =>
-  discountType === 'amount' && discountValue > sellPrice;
+import { finalPrice, isDiscountAbovePrice, NO_OFFER, offerState } from '../pricing.js';
 
 const withoutOffer = (price) => ({ fields: { sellPrice: price, ...NO_OFFER }, remark: 'offerRemoved' });
 
@@ -10,7 +7,7 @@ function settleFinalPrice(price, { priceBefore, terms }, today) {
   const offered = { sellPrice: priceBefore, ...terms };
   // Without its dates, so that a file saved during an offer still agrees with itself afterwards.
   const priceInOffer = finalPrice({ ...offered, offerStart: null, offerEnd: null }, today);
-  if (price === undefined) return exceedsPrice(offered) ? withoutOffer(priceBefore) : { fields: offered };
+  if (price === undefined) return isDiscountAbovePrice(offered) ? withoutOffer(priceBefore) : { fields: offered };
   if (price === priceInOffer) return { fields: offered };
   const adjusted = { ...offered, discountType: 'amount', discountValue: priceBefore - price };
   const canAdjust = price < priceBefore && offerState(adjusted, today) === 'running';
@@ -21,14 +18,14 @@ function settleNewOffer(price, terms, item, today) {
   const isSameOffer = Object.keys(terms).every((field) => terms[field] === (item[field] ?? null));
   if (isSameOffer && price === finalPrice(item, today)) return { fields: {} };
   const offered = { sellPrice: price, ...terms };
-  return exceedsPrice(offered) ? withoutOffer(price) : { fields: offered };
+  return isDiscountAbovePrice(offered) ? withoutOffer(price) : { fields: offered };
 }
 
 function settleAgainstItemsOffer(price, item, { today, isOwnExport }) {
   const isRunning = offerState(item, today) === 'running';
   if (isRunning && price === finalPrice(item, today)) return { fields: {} };
   const isNewFinalPrice = isRunning && isOwnExport && price !== item.sellPrice;
-  if (isNewFinalPrice || exceedsPrice({ ...item, sellPrice: price })) return withoutOffer(price);
+  if (isNewFinalPrice || isDiscountAbovePrice({ ...item, sellPrice: price })) return withoutOffer(price);
   return { fields: { sellPrice: price }, remark: isRunning ? 'offerKept' : undefined };
 }
 

@@ -1,3 +1,4 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { palette } from '../styles/tokens.js';
 import { html } from './html.js';
 import { PAGE } from './paper.js';
@@ -17,10 +18,8 @@ export const LETTERHEAD_CSS = `
   .strip b { flex: 1; }
   .strip span { flex: none; width: ${PAGE_NUMBER_WIDTH}px; text-align: right; }`;
 
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
-
 export const contactLines = ({ address, phone, email, taxNumber }, t) =>
-  [address, joinFacts(phone, email), taxNumber && t('documents.taxNumber', { number: taxNumber })].filter(Boolean);
+  [address, joinLabels(phone, email), taxNumber && t('documents.taxNumber', { number: taxNumber })].filter(Boolean);
 
 /** The blue band that opens a document, as a block: `{size, markup}`. */
 export function shopBand(shop, t) {

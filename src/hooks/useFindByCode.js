@@ -1,3 +1,4 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { useStore } from 'react-redux';
 import { ChoiceSheet } from '../components/ChoiceSheet.js';
 import { selectList } from '../store/catalogueSlice.js';
@@ -20,7 +21,7 @@ export function useFindByCode() {
       value: item,
       icon: 'pricetags-outline',
       label,
-      detail: [item.name, description, price + perUnit].filter(Boolean).join(' · '),
+      detail: joinLabels(item.name, description, price + perUnit),
     };
   }
 

@@ -1,3 +1,4 @@
+import { groupBy } from '@rateleaf/core/groupBy.js';
 import { bySortOrder } from '@rateleaf/core/ordering.js';
 import { SHOP_ID } from '@rateleaf/core/records.js';
 import { createSelector, createSlice } from '@reduxjs/toolkit';
@@ -23,14 +24,9 @@ export const catalogueSlice = createSlice({
 
 export const selectShop = (state) => state.catalogue.ShopProfile[SHOP_ID];
 
-const selectCategoriesByList = createSelector([(state) => state.catalogue.Category], (categories) => {
-  const byList = new Map();
-  for (const category of Object.values(categories).sort(bySortOrder)) {
-    if (!byList.has(category.listId)) byList.set(category.listId, []);
-    byList.get(category.listId).push(category);
-  }
-  return byList;
-});
+const selectCategoriesByList = createSelector([(state) => state.catalogue.Category], (categories) =>
+  groupBy(Object.values(categories).sort(bySortOrder), (category) => category.listId),
+);
 
 const NONE = [];
 export const selectCategories = (state, listId) => selectCategoriesByList(state).get(listId) ?? NONE;

@@ -1,6 +1,7 @@
 import { codeKey } from '@rateleaf/core/codes.js';
 import { changedFields } from '@rateleaf/core/fields.js';
 import { bySortOrder } from '@rateleaf/core/ordering.js';
+import { isDiscountAbovePrice } from '@rateleaf/core/pricing.js';
 import { copyOf } from '@rateleaf/core/records.js';
 import { RuleError } from '@rateleaf/core/RuleError.js';
 import { codeKeysOfList, itemsWithCode, ownUnits } from '../database/catalogueQueries.js';
@@ -39,7 +40,7 @@ export const repriceItems = (prices) => changeItems([...prices.keys()], (item) =
 
 export const setOffer = (ids, offer) =>
   changeItems(ids, ({ name, sellPrice }) => {
-    if (offer.discountType === 'amount' && offer.discountValue > sellPrice) {
+    if (isDiscountAbovePrice({ ...offer, sellPrice })) {
       throw new RuleError('errors.offerAboveItem', { field: 'discountValue', name });
     }
     return offer;

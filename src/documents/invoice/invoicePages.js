@@ -1,6 +1,7 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { palette } from '../../styles/tokens.js';
 import { html } from '../html.js';
-import { contactLines, joinFacts, LETTERHEAD_CSS, pageStrip, shopBand } from '../letterhead.js';
+import { contactLines, LETTERHEAD_CSS, pageStrip, shopBand } from '../letterhead.js';
 import { paginate } from '../paginate.js';
 import { PAGE } from '../paper.js';
 import { CELL } from '../printable.js';
@@ -37,7 +38,7 @@ function factsBlock({ wording: { t }, customer, number, date, mark }) {
       </div>
       <div class="right">
         <h2>${t('invoice.title')}</h2>
-        <p><b>${joinFacts(number, mark)}</b></p>
+        <p><b>${joinLabels(number, mark)}</b></p>
         <p>${t('invoice.date')}: ${date}</p>
       </div>
     </div>`,
@@ -133,7 +134,7 @@ export async function invoicePages(described) {
   const { wording, shop, number, mark, date } = described;
   const band = shopBand(shop, wording.t);
   const facts = factsBlock(described);
-  const strip = pageStrip(joinFacts(shop.name, wording.t('invoice.title'), number, date, mark));
+  const strip = pageStrip(joinLabels(shop.name, wording.t('invoice.title'), number, date, mark));
   const { head, rows } = linesTable(described);
   const blocks = [...rows, ...closingBlocks(described, await amountInWords(described.total, wording))];
   const roomOn = (index) => PAGE.height - CELL.header - (index === 0 ? band.size + facts.size : strip.size);

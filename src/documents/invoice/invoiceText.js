@@ -1,16 +1,17 @@
-import { contactLines, joinFacts } from '../letterhead.js';
+import { joinLabels } from '@rateleaf/core/text.js';
+import { contactLines } from '../letterhead.js';
 
 export function invoiceText({ wording: { t }, shop, number, mark, date, customer, lines, totalRows, notes }) {
   const paragraphs = [
     [shop.name, ...contactLines(shop, t)],
     [
-      joinFacts(t('invoice.title'), number, date, mark?.toUpperCase()),
+      joinLabels(t('invoice.title'), number, date, mark?.toUpperCase()),
       `${t('documents.billTo')}: ${customer.name}`,
       ...contactLines(customer, t),
     ],
     lines.map(
       (line, index) =>
-        `${index + 1}. ${joinFacts(line.name, line.description)}\n${line.quantity} × ${line.price} = ${line.amount}`,
+        `${index + 1}. ${joinLabels(line.name, line.description)}\n${line.quantity} × ${line.price} = ${line.amount}`,
     ),
     totalRows.map(({ label, amount }) => `${label}: ${amount}`),
     [notes],

@@ -1,6 +1,6 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { palette } from '../../styles/tokens.js';
 import { html } from '../html.js';
-import { joinFacts } from '../letterhead.js';
 import { inGroupsOf } from '../paginate.js';
 import { textHeight, textWidth } from '../textFit.js';
 
@@ -24,12 +24,12 @@ export function cardLayout({ entryOf, wording }) {
   function card(item, colour) {
     const { name, description, price, earlier, offer, comparisons, ownerFacts } = entryOf(item);
     const size = priceSize(price, 34, TEXT_WIDTH);
-    const basis = joinFacts(wording.priceBasis(item.unit), comparisons);
+    const basis = joinLabels(wording.priceBasis(item.unit), comparisons);
     const lines = [
       [name, 15],
       [description, 13],
       [price, size],
-      [joinFacts(earlier, offer), 13],
+      [joinLabels(earlier, offer), 13],
       [basis, 11],
       [ownerFacts, 11],
     ];

@@ -1,5 +1,6 @@
 import { groupSizes } from '@rateleaf/core/ordering.js';
 import { NO_OFFER, offerState } from '@rateleaf/core/pricing.js';
+import { joinLabels } from '@rateleaf/core/text.js';
 import { palette } from '../../styles/tokens.js';
 import { inGroupsOf } from '../paginate.js';
 
@@ -28,9 +29,7 @@ export function describePriceList({ shop, title, sections, showsCost, showsStock
       comparisons: wording.comparisons(item, today).join(' · '),
       cost,
       stock,
-      ownerFacts: [cost && `${t('columns.costPrice')} ${cost}`, stock && `${t('columns.stock')} ${stock}`]
-        .filter(Boolean)
-        .join(' · '),
+      ownerFacts: joinLabels(cost && `${t('columns.costPrice')} ${cost}`, stock && `${t('columns.stock')} ${stock}`),
     };
   }
 

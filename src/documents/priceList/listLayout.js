@@ -1,5 +1,5 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { html } from '../html.js';
-import { joinFacts } from '../letterhead.js';
 import { PAGE } from '../paper.js';
 import { CELL, photoTag } from '../printable.js';
 import { textHeight, widestOf } from '../textFit.js';
@@ -37,7 +37,7 @@ export function listLayout({ sections, entryOf, showsCost, showsStock, wording: 
       150,
       (entry) => entry.price + entry.perUnit,
       priceMarkup,
-      (entry) => joinFacts(entry.earlier, entry.offer),
+      (entry) => joinLabels(entry.earlier, entry.offer),
     ),
   ].filter(Boolean);
 
@@ -52,7 +52,7 @@ export function listLayout({ sections, entryOf, showsCost, showsStock, wording: 
 
   function row(item) {
     const entry = entries.get(item);
-    const note = joinFacts(item.code, item.description);
+    const note = joinLabels(item.code, item.description);
     const nameHeight = textHeight(item.name, 13, nameWidth) + textHeight(note, 11, nameWidth);
     return {
       size:

@@ -1,6 +1,7 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { palette, washOf } from '../../styles/tokens.js';
 import { html } from '../html.js';
-import { joinFacts, LETTERHEAD_CSS, pageStrip, shopBand } from '../letterhead.js';
+import { LETTERHEAD_CSS, pageStrip, shopBand } from '../letterhead.js';
 import { inGroupsOf, paginate } from '../paginate.js';
 import { PAGE } from '../paper.js';
 import { textHeight } from '../textFit.js';
@@ -21,7 +22,7 @@ export function priceListPages(described, layoutName) {
   const { shop, title, date, sections, wording } = described;
   const { css, blocksOf, pageTop, mostColumns = 1, wrap = (blocks) => blocks } = LAYOUTS[layoutName](described);
   const band = shopBand(shop, wording.t);
-  const strips = [pageStrip(joinFacts(title, date)), pageStrip(joinFacts(shop.name, shop.phone, title, date))];
+  const strips = [pageStrip(joinLabels(title, date)), pageStrip(joinLabels(shop.name, shop.phone, title, date))];
 
   function fill(columnCount) {
     const width = (PAGE.width - COLUMN_GAP * (columnCount - 1)) / columnCount;

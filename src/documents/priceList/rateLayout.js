@@ -1,6 +1,6 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { palette } from '../../styles/tokens.js';
 import { html } from '../html.js';
-import { joinFacts } from '../letterhead.js';
 import { textHeight, textWidth } from '../textFit.js';
 import { productsOf } from './describePriceList.js';
 
@@ -29,7 +29,7 @@ export function rateLayout({ entryOf }) {
     return {
       height:
         Math.max(textHeight(label, FONT_SIZE, width - INSETS - priceWidth), priceHeight) +
-        textHeight(joinFacts(earlier, offer, ownerFacts), 11, width - INSETS),
+        textHeight(joinLabels(earlier, offer, ownerFacts), 11, width - INSETS),
       markup: html`<div class="rate ${!isOnlySize && 'size'}">
           <span>${isOnlySize && html`<b>${name}</b> `}${measure}</span><i></i>
           <span class="right"><b>${price}</b><span class="fine">${perUnit}</span></span>

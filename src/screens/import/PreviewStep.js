@@ -1,4 +1,5 @@
 import { BLANK_ITEM } from '@rateleaf/core/records.js';
+import { joinLabels } from '@rateleaf/core/text.js';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AmountRow } from '../../components/AmountRow.js';
@@ -7,7 +8,6 @@ import { Card } from '../../components/Card.js';
 import { ChipChoice } from '../../components/ChipChoice.js';
 import { Footer } from '../../components/Footer.js';
 import { Text } from '../../components/Text.js';
-import { joinFacts } from '../../documents/letterhead.js';
 import { useToday, useWording } from '../../hooks/useWording.js';
 import { layout } from '../../styles/layout.js';
 import { space } from '../../styles/tokens.js';
@@ -36,7 +36,7 @@ export function PreviewStep({ plan, onImport }) {
       alsoChanged.map((field) => t(field.startsWith('discount') ? 'offer.title' : `columns.${field}`)),
     );
     const others = labels.size > 0 && t('importing.changes', { fields: [...labels].join(', ') });
-    return { title: item.name, text: joinFacts(description, [...prices].join(' → ') + perUnit, category, others) };
+    return { title: item.name, text: joinLabels(description, [...prices].join(' → ') + perUnit, category, others) };
   }
 
   const describeProblem = ({ row, skipped, code, params }) => ({

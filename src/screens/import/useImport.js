@@ -1,5 +1,5 @@
+import { assertFileSize } from '@rateleaf/core/catalogue/assertFileSize.js';
 import { LIMITS } from '@rateleaf/core/limits.js';
-import { RuleError } from '@rateleaf/core/RuleError.js';
 import { cleanText } from '@rateleaf/core/text.js';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
@@ -38,8 +38,7 @@ export function useImport(listId) {
     const picked = await pickSpreadsheet();
     if (!picked) return;
     // Refused before it is read into memory.
-    if (picked.size > LIMITS.importBytes)
-      throw new RuleError('importing.errors.tooLarge', { megabytes: LIMITS.importBytes / 2 ** 20 });
+    assertFileSize(picked.size);
     const opened = await longWork(t('importing.reading'), async () => {
       const reader = await import('../../documents/spreadsheets.js');
       return {

@@ -1,5 +1,6 @@
 import { customerKey } from '@rateleaf/core/search.js';
 import { contactToForm } from '@rateleaf/core/shopForm.js';
+import { joinLabels } from '@rateleaf/core/text.js';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
@@ -38,7 +39,7 @@ export function CustomerCard({ form }) {
             <Chip
               key={customer.id}
               icon="person-outline"
-              label={[customer.name, customer.phone].filter(Boolean).join(' · ')}
+              label={joinLabels(customer.name, customer.phone)}
               value={customer}
               onPress={pick}
             />

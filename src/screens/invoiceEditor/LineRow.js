@@ -1,5 +1,6 @@
 import { readLineForm, smallUnitOf, withEntryUnit } from '@rateleaf/core/invoiceLineForm.js';
 import { lineTotal } from '@rateleaf/core/invoiceTotals.js';
+import { joinLabels } from '@rateleaf/core/text.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChipChoice } from '../../components/ChipChoice.js';
@@ -39,7 +40,7 @@ export const LineRow = memo(function LineRow({ line, lines, inputs }) {
         <View style={styles.identity}>
           <Text variant="strong">{line.name}</Text>
           <Text variant="secondary" colour="muted">
-            {[line.description, priceBasis(line.unit)].filter(Boolean).join(' · ')}
+            {joinLabels(line.description, priceBasis(line.unit))}
           </Text>
         </View>
         <View style={styles.together}>

@@ -1,3 +1,4 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton.js';
@@ -25,7 +26,7 @@ export const PickerCard = memo(function PickerCard({ item, colour, line, lines }
         )}
         <Text variant="label">{item.name}</Text>
         <Text variant="hint" colour="slate" style={styles.facts}>
-          {[description, offer].filter(Boolean).join(' · ')}
+          {joinLabels(description, offer)}
         </Text>
         <Text variant={price.length > MAX_FULL_SIZE_PRICE_LENGTH ? 'tag' : 'strong'} colour="blue" figures>
           {price}

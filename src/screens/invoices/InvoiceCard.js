@@ -1,4 +1,5 @@
 import { formatMoney } from '@rateleaf/core/money.js';
+import { joinLabels } from '@rateleaf/core/text.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../components/Tappable.js';
@@ -20,7 +21,7 @@ export const InvoiceCard = memo(function InvoiceCard({ invoice, onPress }) {
         <StatusPill status={status} />
       </View>
       <Text variant="secondary" colour="muted">
-        {[number, day(date)].filter(Boolean).join(' · ')}
+        {joinLabels(number, day(date))}
       </Text>
       {Boolean(sharesNumber) && (
         <Text variant="tag" colour="red">

@@ -1,3 +1,4 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AmountRow } from '../../components/AmountRow.js';
@@ -5,7 +6,7 @@ import { Notice } from '../../components/Notice.js';
 import { StoredPhoto } from '../../components/StoredPhoto.js';
 import { Text } from '../../components/Text.js';
 import { describeInvoice } from '../../documents/invoice/describeInvoice.js';
-import { contactLines, joinFacts } from '../../documents/letterhead.js';
+import { contactLines } from '../../documents/letterhead.js';
 import { useWording } from '../../hooks/useWording.js';
 import { layout } from '../../styles/layout.js';
 import { palette, radius, space } from '../../styles/tokens.js';
@@ -55,7 +56,7 @@ export function InvoicePaper({ invoice, sharesNumber }) {
   );
   const renderLine = ({ item: line }) => (
     <View style={styles.line}>
-      <Text variant="strong">{joinFacts(line.name, line.description)}</Text>
+      <Text variant="strong">{joinLabels(line.name, line.description)}</Text>
       <View style={[layout.wrap, styles.apart]}>
         {grey(`${line.quantity} × ${line.price}`)}
         <Text figures>{line.amount}</Text>

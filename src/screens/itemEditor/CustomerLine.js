@@ -1,3 +1,4 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { Text } from '../../components/Text.js';
 import { useToday, useWording } from '../../hooks/useWording.js';
 import { layout } from '../../styles/layout.js';
@@ -16,7 +17,7 @@ export function CustomerLine({ item }) {
   const { description, price, perUnit } = wording.priceTag(item, today);
   return (
     <Text variant="label" figures style={layout.centredText}>
-      {[description, price + perUnit, ...wording.comparisons(item, today)].filter(Boolean).join(' · ')}
+      {joinLabels(description, price + perUnit, ...wording.comparisons(item, today))}
     </Text>
   );
 }

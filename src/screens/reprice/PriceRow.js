@@ -1,4 +1,5 @@
 import { moneyText } from '@rateleaf/core/fields.js';
+import { joinLabels } from '@rateleaf/core/text.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text.js';
@@ -20,7 +21,7 @@ export const PriceRow = memo(function PriceRow({ item, edit, inputs, onType, onN
         <View style={layout.grow}>
           <Text variant="strong">{item.name}</Text>
           <Text variant="secondary" colour="slate">
-            {[description, priceBasis(item.unit), offer].filter(Boolean).join(' · ')}
+            {joinLabels(description, priceBasis(item.unit), offer)}
           </Text>
           <Text variant="secondary" figures>
             {money(item.sellPrice)}

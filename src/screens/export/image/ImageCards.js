@@ -1,5 +1,5 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { StyleSheet, View } from 'react-native';
-import { joinFacts } from '../../../documents/letterhead.js';
 import { priceSize } from '../../../documents/priceList/cardLayout.js';
 import { palette } from '../../../styles/tokens.js';
 import { ImagePrice } from './ImagePrice.js';
@@ -24,7 +24,7 @@ export function ImageCards({ described, items, colour }) {
               <ImagePrice entry={entry} withoutPrice />
             </View>
             <ImageText size={20} colour="slate">
-              {joinFacts(described.wording.priceBasis(item.unit), entry.comparisons, entry.ownerFacts)}
+              {joinLabels(described.wording.priceBasis(item.unit), entry.comparisons, entry.ownerFacts)}
             </ImageText>
           </View>
         );

@@ -1,5 +1,5 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { StyleSheet, View } from 'react-native';
-import { joinFacts } from '../../../documents/letterhead.js';
 import { layout } from '../../../styles/layout.js';
 import { palette } from '../../../styles/tokens.js';
 import { ImagePrice } from './ImagePrice.js';
@@ -18,7 +18,7 @@ export function ImageProduct({ described, items }) {
           return (
             <View key={item.id} style={styles.size}>
               <ImageText colour="slate" style={layout.shrink}>
-                {joinFacts(entry.description, entry.ownerFacts)}
+                {joinLabels(entry.description, entry.ownerFacts)}
               </ImageText>
               <View style={styles.leader} />
               <ImagePrice entry={entry} />

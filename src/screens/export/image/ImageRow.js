@@ -1,5 +1,5 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { StyleSheet, View } from 'react-native';
-import { joinFacts } from '../../../documents/letterhead.js';
 import { palette } from '../../../styles/tokens.js';
 import { ImagePrice } from './ImagePrice.js';
 import { ImageText, px } from './ImageText.js';
@@ -11,7 +11,7 @@ export function ImageRow({ described, items: [item], hasPhotoColumn, renderPhoto
       {hasPhotoColumn && <View style={styles.photo}>{renderPhoto(item.photoHash, styles.photo, 'cover')}</View>}
       <ImageText style={styles.name}>
         {`${entry.name}  `}
-        <ImageText colour="slate">{joinFacts(entry.description, entry.ownerFacts)}</ImageText>
+        <ImageText colour="slate">{joinLabels(entry.description, entry.ownerFacts)}</ImageText>
       </ImageText>
       <ImagePrice entry={entry} />
     </View>

@@ -1,6 +1,7 @@
+import { joinLabels } from '@rateleaf/core/text.js';
 import { useRef } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { contactLines, joinFacts } from '../../../documents/letterhead.js';
+import { contactLines } from '../../../documents/letterhead.js';
 import { layout } from '../../../styles/layout.js';
 import { palette, washOf } from '../../../styles/tokens.js';
 import { ImageCards } from './ImageCards.js';
@@ -40,12 +41,12 @@ export function ListImage({ described, layoutName, sections, photos, photoCount,
           <ImageText size={40} isBold colour="card">
             {shop.name}
           </ImageText>
-          <ImageText colour="card">{joinFacts(...contactLines(shop, wording.t))}</ImageText>
+          <ImageText colour="card">{joinLabels(...contactLines(shop, wording.t))}</ImageText>
         </View>
       </View>
       <View style={styles.strip}>
         <ImageText size={26} isBold style={layout.grow}>
-          {joinFacts(title, date)}
+          {joinLabels(title, date)}
         </ImageText>
         <ImageText size={26}>{position}</ImageText>
       </View>
