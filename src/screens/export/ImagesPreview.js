@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { Image } from 'react-native';
 import { DeliveryButtons } from '../../components/DeliveryButtons.js';
 import { Footer } from '../../components/Footer.js';
 import { Pill } from '../../components/Pill.js';
@@ -26,8 +26,9 @@ export function ImagesPreview({ described, layoutName }) {
   const images = useMemo(() => priceListImages(described, layoutName), [described, layoutName]);
   const paging = usePaging(images.length);
   const [sent, setSent] = useState(new Set());
+  const lastCapture = useRef(null);
 
-  async function draw(index) {
+  async function captureImage(index) {
     const sections = images[index];
     const pictured =
       layoutName === 'list' ? sections.flatMap(({ blocks }) => blocks.map(({ items }) => items[0].photoHash)) : [];
@@ -41,8 +42,17 @@ export function ImagesPreview({ described, layoutName }) {
     ));
   }
 
+  /** Reuses the preview's capture for Share and Save. Only one is cached, because a list can have hundreds of images. */
+  async function getImage(index) {
+    const sections = images[index];
+    if (lastCapture.current?.sections === sections) return lastCapture.current.image;
+    const image = await captureImage(index);
+    lastCapture.current = { sections, image };
+    return image;
+  }
+
   const fileOf = (index) => async () =>
-    exportedFile(title, 'png', (await draw(index)).bytes, images.length > 1 && index + 1);
+    exportedFile(title, 'png', (await getImage(index)).bytes, images.length > 1 && index + 1);
 
   function markSent() {
     setSent(new Set(sent).add(paging.index));
@@ -51,12 +61,10 @@ export function ImagesPreview({ described, layoutName }) {
 
   return (
     <>
-      <View style={styles.stage}>
-        {captureHost}
-        <PreviewPane page={images[paging.index]} make={() => draw(paging.index)}>
-          {({ uri }) => <Image source={{ uri }} aria-label={title} resizeMode="contain" style={layout.grow} />}
-        </PreviewPane>
-      </View>
+      {captureHost}
+      <PreviewPane page={images[paging.index]} make={() => getImage(paging.index)}>
+        {({ uri }) => <Image source={{ uri }} aria-label={title} resizeMode="contain" style={layout.grow} />}
+      </PreviewPane>
       <Footer>
         {images.length > 1 && (
           <Pager paging={paging}>
@@ -75,7 +83,3 @@ export function ImagesPreview({ described, layoutName }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: 'hidden' },
-});
