@@ -6,9 +6,9 @@ import { BLANK_ITEM, colourForPosition, SERIES_HOLDER_ID, SHOP_ID } from '@ratel
  * Expands a short description of a shop into a seed for `withSeed`.
  * `lists` maps a name to its items, each with an optional `category` name. `invoices` are issued in order.
  */
-export function buildShop({ shop: profile, lists = {}, invoices = [], photos, newId }) {
+export function buildShop({ shop: profile, lists = {}, invoices = [], photos }) {
   let lastId = 0;
-  const id = newId ?? (() => `seed-${(lastId += 1)}`);
+  const generateId = () => `seed-${(lastId += 1)}`;
   const shop = {
     id: SHOP_ID,
     name: 'Asha Stores',
@@ -27,13 +27,13 @@ export function buildShop({ shop: profile, lists = {}, invoices = [], photos, ne
   };
 
   for (const [name, items] of Object.entries(lists)) {
-    const listId = id();
+    const listId = generateId();
     const categoryIds = new Map();
     records.PriceList.push({ id: listId, name, sortOrder: records.PriceList.length });
     for (const { category, ...item } of items) {
       if (category && !categoryIds.has(category)) {
         const sortOrder = categoryIds.size;
-        categoryIds.set(category, id());
+        categoryIds.set(category, generateId());
         records.Category.push({
           id: categoryIds.get(category),
           listId,
@@ -42,14 +42,20 @@ export function buildShop({ shop: profile, lists = {}, invoices = [], photos, ne
           sortOrder,
         });
       }
-      records.Item.push({ ...BLANK_ITEM, id: id(), listId, categoryId: categoryIds.get(category) ?? null, ...item });
+      records.Item.push({
+        ...BLANK_ITEM,
+        id: generateId(),
+        listId,
+        categoryId: categoryIds.get(category) ?? null,
+        ...item,
+      });
     }
   }
 
   records.Invoice = invoices.map((invoice, index) =>
     freezeInvoice(
       {
-        id: id(),
+        id: generateId(),
         status: 'issued',
         number: invoiceNumber(MAIN_SERIES, index + 1),
         createdAt: index,
@@ -61,6 +67,6 @@ export function buildShop({ shop: profile, lists = {}, invoices = [], photos, ne
     ),
   );
   const customers = new Map(invoices.map(({ customer }) => [customer.name, customer]));
-  records.Customer = [...customers.values()].map((customer) => ({ id: id(), ...customer }));
+  records.Customer = [...customers.values()].map((customer) => ({ id: generateId(), ...customer }));
   return { records, photos };
 }

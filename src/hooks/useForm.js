@@ -70,7 +70,6 @@ export function useForm(initialValues, read) {
     typed,
     inputs,
     isDirty: formik.dirty,
-    wasSubmitted: Boolean(status.wasSubmitted),
     set: formik.setFieldValue,
     errorOf,
     submit,

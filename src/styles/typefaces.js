@@ -27,7 +27,6 @@ function typeface(name, leading, files) {
     color: palette.ink,
   });
   return {
-    name,
     files,
     families: Object.fromEntries(Object.entries(files).map(([weight, file]) => [`${name}-${weight}`, file])),
     variants: StyleSheet.create(Object.fromEntries(Object.entries(SCALE).map(([key, step]) => [key, variant(step)]))),
